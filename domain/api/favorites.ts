@@ -1,0 +1,23 @@
+import * as z from 'zod';
+
+import { instantSchema, noteSchema, relationIdsSchema } from './fields';
+import { productSchema } from './products';
+
+export const favoriteInputSchema = z.object({
+  note: noteSchema.optional(),
+  relationIds: relationIdsSchema.optional(),
+  restore: z
+    .object({ createdAt: instantSchema, savedPriceCents: z.int32().min(0) })
+    .optional()
+    .describe('Puts a removed favorite back as it was. Ignored when the favorite exists.'),
+});
+export type FavoriteInput = z.infer<typeof favoriteInputSchema>;
+
+export const favoriteSchema = z.object({
+  product: productSchema,
+  note: z.string().nullable(),
+  relationIds: z.array(z.string()),
+  savedPriceCents: z.int(),
+  createdAt: z.string(),
+});
+export type Favorite = z.infer<typeof favoriteSchema>;

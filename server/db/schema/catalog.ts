@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  integer,
+  jsonb,
+  pgSequence,
+  pgTable,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
+
+import type { Occasion } from '@gift-discovery/domain/occasions';
+import type { Country, Language, Relationship, Retailer } from '@gift-discovery/domain/vocabulary';
+
+import { FIRST_PRODUCT_ID, productId } from './columns';
+
+export type Translations = Partial<Record<Language, { title?: string; description?: string }>>;
+
+export const productIds = pgSequence('product_ids', { startWith: FIRST_PRODUCT_ID });
+
+export const products = pgTable(
+  'products',
+  {
+    id: productId()
+      .primaryKey()
+      .default(sql`nextval('product_ids')`),
+    retailer: text().$type<Retailer>().notNull(),
+    /** What the retailer's feed knows the product by, so that its id survives imports. */
+    feedKey: text().notNull(),
+    title: text().notNull(),
+    brand: text().notNull().default(''),
+    description: text().notNull().default(''),
+    category: text().notNull().default(''),
+    translations: jsonb().$type<Translations>().notNull().default({}),
+    imageUrl: text().notNull(),
+    buyUrl: text().notNull(),
+    priceCents: integer().notNull(),
+    countries: text().$type<Country>().array().notNull(),
+    occasions: text().$type<Occasion>().array().notNull(),
+    relationships: text().$type<Relationship>().array().notNull(),
+    adultsOnly: boolean().notNull().default(false),
+    demo: boolean().notNull().default(false),
+    active: boolean().notNull().default(true),
+  },
+  (product) => [
+    unique().on(product.retailer, product.feedKey),
+    check('products_price', sql`${product.priceCents} >= 0`),
+  ],
+);
+
+/** One row, raised in the transaction of every catalog change, so that servers know to reload. */
+export const catalogRevision = pgTable('catalog_revision', {
+  only: boolean().primaryKey().default(true),
+  revision: bigint({ mode: 'number' }).notNull(),
+});
