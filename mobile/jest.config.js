@@ -1,0 +1,28 @@
+const publishedAsModules = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'sonner-native',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/testing/nativeModules.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@gift-discovery/domain/(.*)$': '<rootDir>/../domain/$1',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${publishedAsModules.join('|')})`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,3 @@
+import type { occasions as english } from '../en/occasions';
+
+export const occasions: typeof english = {};

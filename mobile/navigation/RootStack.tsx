@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { EditProfile } from '@/screens/EditProfile';
+import { EventDetail } from '@/screens/EventDetail';
+import { EventEditor } from '@/screens/EventEditor';
+import { GiftsToBuy } from '@/screens/GiftsToBuy';
+import { Liked } from '@/screens/Liked';
+import { Occasions } from '@/screens/Occasions';
+import { Privacy } from '@/screens/Privacy';
+import { ProductDetail } from '@/screens/ProductDetail';
+import { ProfileSetup } from '@/screens/ProfileSetup';
+import { Relations } from '@/screens/Relations';
+import { SharedList } from '@/screens/SharedList';
+import { SharedWithMe } from '@/screens/SharedWithMe';
+import { Welcome } from '@/screens/Welcome';
+
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="EditProfile" component={EditProfile} />
+      <Stack.Screen name="ProductDetail" component={ProductDetail} />
+      <Stack.Screen name="EventDetail" component={EventDetail} />
+      <Stack.Screen name="EventEditor" component={EventEditor} />
+      <Stack.Screen name="Relations" component={Relations} />
+      <Stack.Screen name="Occasions" component={Occasions} />
+      <Stack.Screen name="Liked" component={Liked} />
+      <Stack.Screen name="SharedList" component={SharedList} />
+      <Stack.Screen name="SharedWithMe" component={SharedWithMe} />
+      <Stack.Screen name="GiftsToBuy" component={GiftsToBuy} />
+      <Stack.Screen name="Privacy" component={Privacy} />
+      <Stack.Screen name="Welcome" component={Welcome} />
+      <Stack.Screen name="ProfileSetup" component={ProfileSetup} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function Discover(): null {
+  return null;
+}

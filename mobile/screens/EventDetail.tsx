@@ -1,0 +1,3 @@
+export function EventDetail(): null {
+  return null;
+}

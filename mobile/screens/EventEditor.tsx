@@ -1,0 +1,3 @@
+export function EventEditor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Events(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Favorites(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GiftsToBuy(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Liked(): null {
+  return null;
+}

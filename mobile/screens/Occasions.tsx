@@ -1,0 +1,3 @@
+export function Occasions(): null {
+  return null;
+}

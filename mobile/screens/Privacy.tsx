@@ -1,0 +1,3 @@
+export function Privacy(): null {
+  return null;
+}

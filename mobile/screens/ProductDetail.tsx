@@ -1,0 +1,3 @@
+export function ProductDetail(): null {
+  return null;
+}

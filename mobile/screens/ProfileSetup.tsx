@@ -1,0 +1,3 @@
+export function ProfileSetup(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Relations(): null {
+  return null;
+}

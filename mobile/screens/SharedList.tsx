@@ -1,0 +1,3 @@
+export function SharedList(): null {
+  return null;
+}

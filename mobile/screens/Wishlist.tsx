@@ -1,0 +1,3 @@
+export function Wishlist(): null {
+  return null;
+}
