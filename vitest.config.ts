@@ -1,8 +1,13 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: {
+    alias: [{ find: /^@\//, replacement: fileURLToPath(new URL('mobile/', import.meta.url)) }],
+  },
   test: {
-    include: ['{domain,server,scripts,bench}/**/*.test.ts'],
+    include: ['{domain,server,scripts,bench,e2e}/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

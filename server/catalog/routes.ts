@@ -1,0 +1,3 @@
+import type { Routes } from '../http/route-types';
+
+export const catalogRoutes: Routes = () => undefined;

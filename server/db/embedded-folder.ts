@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { openEmbedded, type EmbeddedDatabase } from './embedded';
+import { lockFolder } from './folder-lock';
+
+/** Builds aside, so that a first start that is cut short leaves no half-made database. */
+async function create(folder: string): Promise<void> {
+  const draft = `${folder}.draft`;
+  await rm(draft, { recursive: true, force: true });
+  await (await openEmbedded({ dataDir: draft })).close();
+  await rename(draft, folder);
+}
+
+export async function openEmbeddedFolder(dataDir: string): Promise<EmbeddedDatabase> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const folder = path.join(dataDir, 'database');
+  const unlock = await lockFolder(folder);
+  if (!existsSync(folder)) await create(folder);
+  const database = await openEmbedded({ dataDir: folder });
+  return { ...database, close: () => database.close().finally(unlock) };
+}
