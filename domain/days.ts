@@ -30,3 +30,17 @@ export function shiftDay(day: Day, days: number): Day {
 export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
+
+export function dayFrom(year: number, month: number, dayOfMonth: number): Day {
+  return `${year}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
+}
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** The first time that a yearly date falls on `from` or after it. */
+export function nextYearly(dayIn: (year: number) => Day, from: Day): Day {
+  const thisYear = dayIn(yearOf(from));
+  return thisYear >= from ? thisYear : dayIn(yearOf(from) + 1);
+}
