@@ -8,7 +8,6 @@ import {
   pgSequence,
   pgTable,
   text,
-  unique,
 } from 'drizzle-orm/pg-core';
 
 import type { Occasion } from '@gift-discovery/domain/occasions';
@@ -29,6 +28,12 @@ export const products = pgTable(
     retailer: text().$type<Retailer>().notNull(),
     /** What the retailer's feed knows the product by, so that its id survives imports. */
     feedKey: text().notNull(),
+    /** The ids of its rows in the feed, which identify it when its title or picture changes. */
+    feedIds: text().array().notNull().default([]),
+    /** The countries whose feed it came from. Unlike `countries`, a withdrawal leaves these. */
+    feedCountries: text().$type<Country>().array().notNull().default([]),
+    /** A digest of its contents, so that an import rewrites only what changed. */
+    fingerprint: text().notNull().default(''),
     title: text().notNull(),
     brand: text().notNull().default(''),
     description: text().notNull().default(''),
@@ -44,10 +49,7 @@ export const products = pgTable(
     demo: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
   },
-  (product) => [
-    unique().on(product.retailer, product.feedKey),
-    check('products_price', sql`${product.priceCents} >= 0`),
-  ],
+  (product) => [check('products_price', sql`${product.priceCents} >= 0`)],
 );
 
 /** One row, raised in the transaction of every catalog change, so that servers know to reload. */
