@@ -40,6 +40,9 @@ CREATE TABLE "products" (
 	"id" integer PRIMARY KEY DEFAULT nextval('product_ids') NOT NULL,
 	"retailer" text NOT NULL,
 	"feed_key" text NOT NULL,
+	"feed_ids" text[] DEFAULT '{}' NOT NULL,
+	"feed_countries" text[] DEFAULT '{}' NOT NULL,
+	"fingerprint" text DEFAULT '' NOT NULL,
 	"title" text NOT NULL,
 	"brand" text DEFAULT '' NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
@@ -54,7 +57,6 @@ CREATE TABLE "products" (
 	"adults_only" boolean DEFAULT false NOT NULL,
 	"demo" boolean DEFAULT false NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	CONSTRAINT "products_retailer_feedKey_unique" UNIQUE("retailer","feed_key"),
 	CONSTRAINT "products_price" CHECK ("products"."price_cents" >= 0)
 );
 --> statement-breakpoint
