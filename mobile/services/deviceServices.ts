@@ -1,0 +1,33 @@
+import { languages, type Language } from '@gift-discovery/domain/vocabulary';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create as createHttpClient } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+
+import { apiAddress } from './apiAddress';
+import { createNetwork } from './network';
+import { createPictureCache } from './pictureCache';
+import { createLocalPushGateway } from './pushGateway';
+import { secrets } from './secrets';
+import type { Services } from './services';
+import { createTokenVault } from './tokenVault';
+
+function deviceLanguage(): Language {
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    languages.filter((language) => language === languageCode),
+  );
+  return spoken[0] ?? 'en';
+}
+
+export function createDeviceServices(): Services {
+  return {
+    http: createHttpClient({ baseURL: apiAddress }),
+    storage: AsyncStorage,
+    vault: createTokenVault(secrets),
+    network: createNetwork(apiAddress),
+    push: createLocalPushGateway(),
+    pictures: createPictureCache(),
+    newId: randomUUID,
+    deviceLanguage,
+  };
+}

@@ -1,0 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Browsers have no keychain. */
+export const secrets = AsyncStorage;
