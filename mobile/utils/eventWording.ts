@@ -1,0 +1,36 @@
+import { limits } from '@gift-discovery/domain/limits';
+import type { Occasion } from '@gift-discovery/domain/occasions';
+import { foldText } from '@gift-discovery/domain/text';
+import type { Custom } from '@gift-discovery/domain/vocabulary';
+import type { TFunction } from 'i18next';
+
+/** "in 12 days", "tomorrow", "today", "yesterday" or "3 days ago". */
+export function countdownText(t: TFunction, days: number): string {
+  if (days === 0) return t('events.countdown.today');
+  return t(days > 0 ? 'events.countdown.ahead' : 'events.countdown.ago', { count: Math.abs(days) });
+}
+
+/** "Anniversaire d’Inès" or "Noël pour Léa" for one person, and otherwise the occasion's name. */
+export function proposedTitle(
+  t: TFunction,
+  occasion: Occasion,
+  people: readonly { name: string }[],
+): string {
+  const occasionName = t(`occasions.names.${occasion}`);
+  const [person, ...others] = people;
+  if (!person || others.length > 0) return occasionName;
+
+  const { name } = person;
+  const startsWithVowel = /^([aeiou]|y[^aeiou])/.test(foldText(name));
+  const owner = t(startsWithVowel ? 'occasions.owner_vowel' : 'occasions.owner', { name });
+  const title = t([`occasions.title_${occasion}`, 'occasions.title'] as ['occasions.title'], {
+    occasion: occasionName,
+    name,
+    owner,
+  });
+  return title.length > limits.titleLength ? occasionName : title;
+}
+
+export function customName(t: TFunction, custom: Custom): string {
+  return t(custom === 'Antwerp' ? 'occasions.custom.Antwerp' : `common.countries.${custom}`);
+}
