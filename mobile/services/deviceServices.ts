@@ -1,8 +1,8 @@
-import { languages, type Language } from '@gift-discovery/domain/vocabulary';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+
+import { deviceLanguage } from '@/locales/i18n';
 
 import { apiAddress } from './apiAddress';
 import { createNetwork } from './network';
@@ -11,13 +11,6 @@ import { createLocalPushGateway } from './pushGateway';
 import { secrets } from './secrets';
 import type { Services } from './services';
 import { createTokenVault } from './tokenVault';
-
-function deviceLanguage(): Language {
-  const spoken = getLocales().flatMap(({ languageCode }) =>
-    languages.filter((language) => language === languageCode),
-  );
-  return spoken[0] ?? 'en';
-}
 
 export function createDeviceServices(): Services {
   return {

@@ -2,7 +2,7 @@ import { failureSchema, type ErrorCode } from '@gift-discovery/domain/api/errors
 import { isAxiosError } from 'axios';
 
 /** `cancelled`: the user closed the password prompt, or the account changed meanwhile. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'cancelled';
+export type ApiErrorCode = ErrorCode | 'network' | 'timeout' | 'cancelled';
 
 export interface ApiError {
   code: ApiErrorCode;
@@ -16,7 +16,7 @@ export const cancelled: ApiError = { code: 'cancelled', status: null };
 export function toApiError(thrown: unknown): ApiError {
   if (!isAxiosError(thrown)) throw thrown;
   const { response, code } = thrown;
-  if (!response) return { code: code === 'ETIMEDOUT' ? 'timeout' : 'offline', status: null };
+  if (!response) return { code: code === 'ETIMEDOUT' ? 'timeout' : 'network', status: null };
   return {
     code: failureSchema.safeParse(response.data).data?.code ?? 'unavailable',
     status: response.status,

@@ -13,6 +13,11 @@ export const productsApi = api.injectEndpoints({
     forgetPasses: build.mutation<null, string | null>({
       query: (eventId) => ({ method: 'DELETE', url: '/passes', params: { eventId } }),
     }),
+    sampleProducts: build.query<Product[], DeckQuery>({
+      query: (params) => ({ url: '/products', params }),
+      transformResponse: ({ items }: DeckPage) => items,
+      providesTags: ['product'],
+    }),
     getProduct: build.query<Product, string>({
       query: (id) => ({ url: path`/products/${id}` }),
       providesTags: ['product'],
@@ -25,4 +30,5 @@ export const productsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetProductQuery, useGetSimilarProductsQuery } = productsApi;
+export const { useSampleProductsQuery, useGetProductQuery, useGetSimilarProductsQuery } =
+  productsApi;

@@ -4,7 +4,7 @@ import { changeRefused } from '../queue/queueSlice';
 import { ownerChanged } from './session';
 
 /** What went wrong in the background, where no screen was waiting for an answer. */
-export type Notice = 'changeRefused' | 'listFull' | 'dataDeleted' | 'storageFailed' | 'queueFull';
+export type Notice = 'changeRefused' | 'listFull' | 'storageFailed' | 'queueFull';
 
 export const noticesSlice = createSlice({
   name: 'notices',

@@ -1,9 +1,9 @@
 import type { Language } from '@gift-discovery/domain/vocabulary';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { deletionConfirmed } from './session';
+import type { Appearance } from '@/theme/useTheme';
 
-export type Appearance = 'system' | 'light' | 'dark';
+import { deletionConfirmed } from './session';
 
 export interface Preferences {
   /** Null follows the device. */
