@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
 
-import { eventChosen } from '@/store/slices/deckPrefsSlice';
+import { eventChosen } from '@/store/deck/deckPrefsSlice';
+import { useAppDispatch } from '@/store/hooks';
 
 /** Opens Discover on an event, the user's own or one they joined. */
 export function useFindIdeas(): (eventId: string) => void {
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return (eventId) => {
     dispatch(eventChosen(eventId));

@@ -12,5 +12,10 @@ test.each([
   ['a twitch does not count, however fast', 20, 0, 3000, 0, null],
   ['a card thrown back towards the middle stays', 150, 0, -900, 0, null],
 ])('%s', (_rule, translationX, translationY, velocityX, velocityY, expected) => {
-  expect(reactionOf({ translationX, translationY, velocityX, velocityY })).toBe(expected);
+  expect(reactionOf({ translationX, translationY, velocityX, velocityY }, 0)).toBe(expected);
+});
+
+test('a short, fast drag that comes to rest before the release is no flick', () => {
+  const drag = { translationX: 70, translationY: 0, velocityX: 900, velocityY: 0 };
+  expect(reactionOf(drag, 400)).toBeNull();
 });
