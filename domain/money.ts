@@ -5,7 +5,7 @@ export type MoneyLocale = `${Language}-${Country}`;
 export type BudgetProblem = 'budget_missing' | 'budget_unclear' | 'budget_out_of_range';
 export type BudgetReading = { cents: number } | { problem: BudgetProblem };
 
-const CURRENCY = /^(?:€|eur(?:os?)?)\s*(.*)$|^(.*?)\s*(?:€|eur(?:os?)?)$/i;
+const CURRENCY = /^(?:€|eur(?:os?)?)|(?:€|eur(?:os?)?)$/i;
 
 /**
  * Each captures the euros, then the cents. A point or comma groups thousands only when the other
@@ -18,16 +18,24 @@ const NOTATIONS = [
   /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/,
 ];
 
-export function parseBudget(typed: string): BudgetReading {
-  const amount = typed.trim().replace(CURRENCY, '$1$2');
-  if (amount === '') return { problem: 'budget_missing' };
-
+/** An amount as people write it, in cents. Undefined when blank or unclear. */
+export function parseEuros(text: string): number | undefined {
+  const amount = withoutCurrency(text);
   const match = NOTATIONS.map((notation) => notation.exec(amount)).find(Boolean);
-  if (!match) return { problem: 'budget_unclear' };
-
+  if (!match) return undefined;
   const [, euros = '', decimals = ''] = match;
-  const cents = Number(digitsOf(euros) + digitsOf(decimals).padEnd(2, '0'));
+  return Number(digitsOf(euros) + digitsOf(decimals).padEnd(2, '0'));
+}
+
+export function parseBudget(typed: string): BudgetReading {
+  if (withoutCurrency(typed) === '') return { problem: 'budget_missing' };
+  const cents = parseEuros(typed);
+  if (cents === undefined) return { problem: 'budget_unclear' };
   return cents > limits.budgetCents ? { problem: 'budget_out_of_range' } : { cents };
+}
+
+function withoutCurrency(text: string): string {
+  return text.trim().replace(CURRENCY, '').trim();
 }
 
 function digitsOf(text: string): string {
