@@ -7,7 +7,8 @@ import { OperatorError } from '../operator-error';
 export class FolderInUseError extends OperatorError {}
 
 const STALE_MS = 5000;
-const NEVER_STALE_MS = 2 ** 31 - 1;
+/** Past this, the running process is taken to be another one that was given the same id. */
+const STALE_WHILE_RUNNING_MS = 600_000;
 
 function isRunning(pid: number): boolean {
   try {
@@ -30,7 +31,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     .lock(folder, {
       realpath: false,
       update: STALE_MS / 2,
-      stale: isHeld ? NEVER_STALE_MS : STALE_MS,
+      stale: isHeld ? STALE_WHILE_RUNNING_MS : STALE_MS,
       retries: isHeld ? 0 : { retries: 16, factor: 1, minTimeout: 500 },
     })
     .catch((error: NodeJS.ErrnoException) => {

@@ -1,0 +1,3 @@
+import { buildWebIfChanged } from './support/web-build';
+
+await buildWebIfChanged();

@@ -1,0 +1,5 @@
+import { serveUntilStopped } from './support/serve';
+import { buildWebIfChanged } from './support/web-build';
+
+await buildWebIfChanged();
+await serveUntilStopped(process.env);
