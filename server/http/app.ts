@@ -1,34 +1,64 @@
-import { sql } from 'drizzle-orm';
 import fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { limits } from '@gift-discovery/domain/limits';
 
+import { authRoutes } from '../accounts/auth-routes';
+import { profileRoutes } from '../accounts/profile-routes';
 import { catalogRoutes } from '../catalog/routes';
 import type { Context } from '../context';
 import { deckRoutes } from '../deck/routes';
 import { privacyRoutes } from '../privacy/routes';
 import { webRoutes } from '../web/routes';
+import { closeRoutes } from './admission';
+import { answerFailure } from './failures';
+import { applySchemas } from './schemas';
+import { notFound } from './refusal';
 import type { App, Routes } from './route-types';
+import { addSecurityHeaders } from './security-headers';
+import { serviceRoutes } from './service-routes';
 
-const subjects: Routes[] = [catalogRoutes, deckRoutes, privacyRoutes, webRoutes];
+const subjects: Routes[] = [
+  serviceRoutes,
+  authRoutes,
+  profileRoutes,
+  catalogRoutes,
+  deckRoutes,
+  privacyRoutes,
+  webRoutes,
+];
+
+/** The route's pattern stands for the address, which can hold a link's token. */
+function logRequests(app: App): void {
+  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    const ms = Math.round(reply.elapsedTime);
+    app.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+    done();
+  });
+}
 
 /** Builds the app without listening. `prepare` runs before any route is added. */
-export async function buildApp(context: Context, prepare?: (app: App) => void): Promise<App> {
+export async function buildApp(context: Context, prepare?: (app: App) => unknown): Promise<App> {
+  const { trustedProxies } = context.settings;
   const app: App = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.bodyBytes,
-    trustProxy: context.settings.trustedProxies.length > 0 && context.settings.trustedProxies,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: answerFailure,
+    // Fastify's own answer has another shape, and the database stays open until requests end.
+    return503OnClosing: false,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  prepare?.(app);
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  applySchemas(app);
+  logRequests(app);
+  await addSecurityHeaders(app, context.settings);
+  await prepare?.(app);
+  await closeRoutes(app, context);
 
-  app.get('/health', async () => {
-    await context.db.execute(sql`select 1`);
-    return { status: 'ok' };
-  });
   for (const routes of subjects) await app.register(async (scope: App) => routes(scope, context));
   return app;
 }

@@ -6,6 +6,9 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+
+import { idSchema, productIdSchema } from '@gift-discovery/domain/api/fields';
 
 import type { Context } from '../context';
 
@@ -19,3 +22,9 @@ export type App = FastifyInstance<
 
 /** Adds one subject's routes. */
 export type Routes = (app: App, context: Context) => void | Promise<void>;
+
+/** The response of a route that has nothing to say. */
+export const noContent = { 204: z.void().describe('Done.') };
+
+export const idParams = z.object({ id: idSchema });
+export const productParams = z.object({ productId: productIdSchema });

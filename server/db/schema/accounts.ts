@@ -58,3 +58,10 @@ export const secrets = pgTable('secrets', {
   name: text().primaryKey(),
   value: text().notNull(),
 });
+
+export const rateLimits = pgTable('rate_limits', {
+  /** A keyed hash, so that no email or address is stored. */
+  key: text().primaryKey(),
+  attempts: integer().notNull(),
+  resetsAt: instant().notNull(),
+});

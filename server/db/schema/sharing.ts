@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from './accounts';
 import { products } from './catalog';
@@ -29,18 +29,25 @@ const contribution = {
     .default(sql`now()`),
 };
 
-/** Active links only: revoking one deletes it with its members. */
+/** A revoked link stays, so that its former members can be told from strangers. */
 export const invites = pgTable(
   'invites',
   {
     token: text().primaryKey(),
     ...list,
+    revoked: boolean().notNull().default(false),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),
   },
   (invite) => [
-    unique('invites_one_per_list').on(invite.ownerId, invite.eventId).nullsNotDistinct(),
+    uniqueIndex('invites_one_per_event')
+      .on(invite.eventId)
+      .where(sql`not ${invite.revoked}`),
+    uniqueIndex('invites_one_per_wishlist')
+      .on(invite.ownerId)
+      .where(sql`not ${invite.revoked} and ${invite.eventId} is null`),
+    index().on(invite.ownerId),
     index().on(invite.eventId),
   ],
 );

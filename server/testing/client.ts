@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+
+import type { InjectOptions } from 'fastify';
+
+import type { User } from '@gift-discovery/domain/api/accounts';
+import type { EventInput, GiftEvent } from '@gift-discovery/domain/api/events';
+import type { Reaction, ReactionInput } from '@gift-discovery/domain/api/reactions';
+import type { Relation, RelationInput } from '@gift-discovery/domain/api/relations';
+import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
+
+import type { App } from '../http/route-types';
+
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Headers = InjectOptions['headers'];
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests state what they expect of it
+export type Json = any;
+
+export interface Answer {
+  status: number;
+  body: Json;
+  headers: Record<string, unknown>;
+}
+
+/** Calls the app in-process. */
+export class Client {
+  constructor(
+    readonly app: App,
+    readonly token?: string,
+    readonly address = '127.0.0.1',
+  ) {}
+
+  async send(method: Method, url: string, body?: Json, headers?: Headers): Promise<Answer> {
+    const reply = await this.app.inject({
+      method,
+      url,
+      body,
+      remoteAddress: this.address,
+      headers: { ...(this.token && { authorization: `Bearer ${this.token}` }), ...headers },
+    });
+    const isJson = reply.body && String(reply.headers['content-type']).includes('json');
+    return {
+      status: reply.statusCode,
+      body: isJson ? reply.json() : reply.body,
+      headers: reply.headers,
+    };
+  }
+
+  /** The body of an answer that must be a success. */
+  async ok(method: Method, url: string, body?: Json, headers?: Headers): Promise<Json> {
+    const answer = await this.send(method, url, body, headers);
+    if (answer.status < 300) return answer.body;
+    throw new Error(`${method} ${url}: ${answer.status} ${JSON.stringify(answer.body)}`);
+  }
+
+  /** 'ok', or the refusal's code. */
+  async outcome(method: Method, url: string, body?: Json, headers?: Headers): Promise<string> {
+    const answer = await this.send(method, url, body, headers);
+    return answer.status < 400 ? 'ok' : answer.body.code;
+  }
+
+  /** The first page's items. */
+  async list(url: string): Promise<Json[]> {
+    return (await this.ok('GET', url)).items;
+  }
+}
+
+export class TestUser extends Client {
+  readonly id: string;
+  readonly email: string;
+
+  constructor(app: App, token: string, user: User) {
+    super(app, token);
+    this.id = user.id;
+    this.email = user.email;
+  }
+
+  react(
+    productId: string,
+    kind: ReactionKind,
+    fields: Partial<ReactionInput> = {},
+  ): Promise<Reaction> {
+    return this.ok('PUT', '/reactions', { id: randomUUID(), productId, kind, ...fields });
+  }
+
+  addRelation(fields: Partial<RelationInput> = {}): Promise<Relation> {
+    return this.ok('POST', '/relations', { name: 'Sister', relationship: 'sibling', ...fields });
+  }
+
+  addEvent(fields: Partial<EventInput> = {}): Promise<GiftEvent> {
+    const budget = { budgetMinCents: 3000, budgetMaxCents: 6000 };
+    const event = { title: 'Birthday', occasion: 'birthday', date: '2099-06-15', ...budget };
+    return this.ok('POST', '/events', { ...event, ...fields });
+  }
+
+  /** Shares the event, or else the wishlist, has the friends join, and gives the link's token. */
+  async share(eventId: string | null, ...friends: Client[]): Promise<string> {
+    const target = eventId ? 'event' : 'wishlist';
+    const { token } = await this.ok('POST', '/invites', { target, eventId });
+    for (const friend of friends) await friend.ok('POST', `/invites/${token}/join`);
+    return token;
+  }
+}
