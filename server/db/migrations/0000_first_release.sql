@@ -6,6 +6,12 @@ CREATE TABLE "logins" (
 	"last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempts" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reset_codes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -128,8 +134,8 @@ CREATE TABLE "invites" (
 	"token" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"event_id" uuid,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "invites_one_per_list" UNIQUE NULLS NOT DISTINCT("owner_id","event_id")
+	"revoked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -197,6 +203,9 @@ CREATE INDEX "events_user_id_index" ON "events" USING btree ("user_id");--> stat
 CREATE INDEX "relations_user_id_index" ON "relations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "favorite_people_relation_id_index" ON "favorite_people" USING btree ("relation_id");--> statement-breakpoint
 CREATE INDEX "reactions_event_id_index" ON "reactions" USING btree ("event_id") WHERE "reactions"."event_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_per_event" ON "invites" USING btree ("event_id") WHERE not "invites"."revoked";--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_per_wishlist" ON "invites" USING btree ("owner_id") WHERE not "invites"."revoked" and "invites"."event_id" is null;--> statement-breakpoint
+CREATE INDEX "invites_owner_id_index" ON "invites" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "invites_event_id_index" ON "invites" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reservations_event_id_index" ON "reservations" USING btree ("event_id");--> statement-breakpoint
