@@ -36,8 +36,9 @@ export const errors = {
     budget_order: 'The maximum cannot be below the minimum.',
     impossible_birthday: 'This month has no such day.',
     repeated_id: 'Choose each person only once.',
+    budget_missing: 'Enter an amount.',
     budget_unclear: 'Enter an amount such as 30 or 12.50.',
-    budget_range: 'Enter an amount from €0 to €1,000.',
+    budget_out_of_range: 'Enter an amount from €0 to €1,000.',
   },
   crash: {
     title: 'Something went wrong',

@@ -38,8 +38,9 @@ export const errors: typeof english = {
     budget_order: 'Le maximum ne peut pas être inférieur au minimum.',
     impossible_birthday: 'Ce jour n’existe pas dans ce mois.',
     repeated_id: 'Choisissez chaque personne une seule fois.',
+    budget_missing: 'Saisissez un montant.',
     budget_unclear: 'Saisissez un montant comme 30 ou 12,50.',
-    budget_range: 'Saisissez un montant de 0 à 1 000 €.',
+    budget_out_of_range: 'Saisissez un montant de 0 à 1 000 €.',
   },
   crash: {
     title: 'Un problème est survenu',

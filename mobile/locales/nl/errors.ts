@@ -38,8 +38,9 @@ export const errors: typeof english = {
     budget_order: 'Het maximum mag niet lager zijn dan het minimum.',
     impossible_birthday: 'Die dag bestaat niet in deze maand.',
     repeated_id: 'Kies elke persoon maar één keer.',
+    budget_missing: 'Geef een bedrag in.',
     budget_unclear: 'Geef een bedrag in zoals 30 of 12,50.',
-    budget_range: 'Geef een bedrag in van € 0 tot € 1.000.',
+    budget_out_of_range: 'Geef een bedrag in van € 0 tot € 1.000.',
   },
   crash: {
     title: 'Er ging iets mis',
