@@ -14,6 +14,7 @@ export function createPictureCache(): PictureCache {
     fetching = true;
     while (waiting.length > 0) {
       const urls = waiting.splice(0, AT_ONCE);
+      urls.forEach((url) => asked.add(url));
       const fetched = await Image.prefetch(urls, 'disk').catch(() => false);
       if (!fetched) urls.forEach((url) => asked.delete(url));
     }
@@ -22,10 +23,8 @@ export function createPictureCache(): PictureCache {
 
   return {
     keep(urls) {
-      for (const url of urls) {
-        if (!asked.has(url)) waiting.push(url);
-        asked.add(url);
-      }
+      // What was asked for last is needed first.
+      waiting = [...new Set([...urls, ...waiting])].filter((url) => !asked.has(url));
       if (!fetching) void fetchWaiting();
     },
     clear() {

@@ -16,6 +16,7 @@ import type { Services } from '@/services/services';
 
 import { api } from './api/api';
 import { copiesSlice } from './copies/copiesSlice';
+import { openFavoriteSlice } from './favorites/openFavorite';
 import { featureReducers } from './features';
 import { keepFresh } from './keepFresh';
 import { createDurableQueue } from './persistence/durableQueue';
@@ -33,6 +34,7 @@ const passingReducers = {
   connection: connectionSlice.reducer,
   notices: noticesSlice.reducer,
   copies: copiesSlice.reducer,
+  openFavorite: openFavoriteSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<

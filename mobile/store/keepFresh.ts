@@ -3,7 +3,6 @@ import type { Services, Unsubscribe } from '@/services/services';
 
 import { accountsApi } from './api/accountsApi';
 import { api, tagTypes, type Tag } from './api/api';
-import { errorCodeOf } from './api/apiError';
 import { eventsApi } from './api/eventsApi';
 import { invitesApi } from './api/invitesApi';
 import { listsApi } from './api/listsApi';
@@ -95,10 +94,6 @@ export function keepFresh(
       selectIsRestored(before) &&
       selectPreferences(state).language !== selectPreferences(before).language,
     effect: refetchAll,
-  });
-  listen({
-    predicate: ({ payload }) => errorCodeOf(payload) === 'stale_data',
-    effect: () => void dispatch(api.util.invalidateTags(['me'])),
   });
   listen({
     actionCreator: copyReceived,

@@ -25,7 +25,7 @@ export interface ApiRequest {
   params?: object;
   data?: object;
   etag?: string;
-  /** For a write made earlier. Other writes carry the user's present epoch. */
+  /** The user's `dataEpoch` when a queued write was made. */
   epoch?: number;
 }
 
@@ -40,7 +40,7 @@ interface RequestState {
 }
 
 async function send(
-  { etag, epoch, method = 'GET', ...request }: ApiRequest,
+  { etag, epoch, ...request }: ApiRequest,
   state: RequestState,
   services: Services,
 ): Promise<ApiAnswer> {
@@ -48,12 +48,11 @@ async function send(
   try {
     const { data, status, headers } = await services.http.request({
       ...request,
-      method,
       headers: {
         Authorization: login ? `Bearer ${login.token}` : undefined,
         'Accept-Language': selectPreferences(state).language ?? services.deviceLanguage(),
         'If-None-Match': etag,
-        'X-Data-Epoch': method === 'GET' ? undefined : (epoch ?? login?.user.dataEpoch),
+        'X-Data-Epoch': epoch,
         // Left alone, axios calls an empty body a form.
         'Content-Type': request.data ? 'application/json' : false,
       },

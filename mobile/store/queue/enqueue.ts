@@ -4,9 +4,13 @@ import type { Wish, WishInput } from '@gift-discovery/domain/api/wishlist';
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
 
 import type { AppThunk } from '../createStore';
-import { selectUser } from '../slices/session';
+import { noticeRaised } from '../slices/notices';
+import { selectOwner, selectUser } from '../slices/session';
 import type { Change, ReactionRef } from './changes';
-import { changesQueued } from './queueSlice';
+import { changesQueued, selectWaitingChanges } from './queueSlice';
+
+/** Room to remove every favorite offline and undo it, in an entry that Android can read back. */
+const MOST_WAITING = 4500;
 
 /** Queues changes as one step: one redraw and one write to the device, however many they are. */
 export const enqueue =
@@ -14,8 +18,25 @@ export const enqueue =
   (dispatch, getState) => {
     const user = selectUser(getState());
     if (!user || changes.length === 0) return;
+    if (selectWaitingChanges(getState()).length + changes.length > MOST_WAITING) {
+      dispatch(noticeRaised('queueFull'));
+      return;
+    }
     const stamped = changes.map((change) => ({ ...change, epoch: user.dataEpoch }));
     dispatch(changesQueued({ user, changes: stamped }));
+  };
+
+export type Undo = () => void;
+
+/** Queues changes, and returns the function that queues their opposites for the same owner. */
+export const enqueueWithUndo =
+  (changes: Change[], opposites: () => Change[]): AppThunk<Undo> =>
+  (dispatch, getState) => {
+    const owner = selectOwner(getState());
+    dispatch(enqueue(changes));
+    return () => {
+      if (selectOwner(getState()) === owner) dispatch(enqueue(opposites()));
+    };
   };
 
 let latestInstant = 0;
@@ -66,10 +87,14 @@ export const wish = (product: Product, input?: WishInput): AppThunk =>
 
 export const removeWish = (productId: string): AppThunk => enqueue([{ type: 'unwish', productId }]);
 
-/** The undo of `removeWish`. */
+/** The opposite of removing a wish. */
+function rewishing({ product, source, note }: Wish, newId: () => string): Change[] {
+  if (source === 'manual') return [wishing(product, { note })];
+  const superLike = reacting(newId(), { product, eventId: null, kind: 'superlike' });
+  return note === null ? [superLike] : [superLike, wishing(product, { note })];
+}
+
 export const restoreWish =
-  ({ product, source, note }: Wish): AppThunk =>
-  (dispatch) => {
-    if (source === 'superlike') dispatch(react({ product, eventId: null, kind: 'superlike' }));
-    if (source === 'manual' || note !== null) dispatch(wish(product, { note }));
-  };
+  (removed: Wish): AppThunk =>
+  (dispatch, _getState, { newId }) =>
+    dispatch(enqueue(rewishing(removed, newId)));
