@@ -3,6 +3,8 @@ import type { Occasion } from '@gift-discovery/domain/occasions';
 import type { Relationship } from '@gift-discovery/domain/vocabulary';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { eventsApi } from '../api/eventsApi';
+
 export interface SelfFilters {
   occasion: Occasion | null;
   minCents: number;
@@ -39,7 +41,8 @@ const slice = createSlice({
     modeToggled(prefs) {
       prefs.mode = prefs.mode === 'self' ? 'event' : 'self';
     },
-    eventChosen(prefs, { payload: eventId }: PayloadAction<string>) {
+    /** With null, the deck waits for the user to pick an event or to create one. */
+    eventChosen(prefs, { payload: eventId }: PayloadAction<string | null>) {
       prefs.mode = 'event';
       prefs.currentEventId = eventId;
     },
@@ -58,6 +61,10 @@ const slice = createSlice({
       prefs.relationships[payload.eventId] = payload.relationship;
     },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(eventsApi.endpoints.createEvent.matchFulfilled, (prefs, { payload }) => {
+      if (prefs.mode === 'event') prefs.currentEventId ??= payload.id;
+    }),
 });
 
 export const { modeToggled, eventChosen, eventLost, selfFiltersApplied, relationshipApplied } =

@@ -6,6 +6,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiErrorCode } from '../api/apiError';
 import type { Change } from '../queue/changes';
 import { changeRefused, changesQueued } from '../queue/queueSlice';
+import { eventLost } from './deckPrefsSlice';
 import { emptyHand, withCardBack, withoutCard, withPage, type Hand, type Seat } from './hand';
 
 export interface Deal {
@@ -105,6 +106,10 @@ const slice = createSlice({
           sitting.sinceRefresh.push(kind);
           sitting.failure = null;
         }
+      })
+      .addCase(eventLost, (deck, { payload: eventId }) => {
+        deck.hands = plainHands(deck).filter((hand) => hand.eventId !== eventId);
+        deck.sitting = null;
       })
       .addCase(changeRefused, ({ sitting }, { payload: { change } }) => {
         if (sitting && change.type === 'react') sitting.stale = true;

@@ -46,3 +46,9 @@ export function selectDueDeal(state: RootState): 'refresh' | 'next page' | null 
   if (worthRefreshing && (serverKnows || runningLow)) return 'refresh';
   return runningLow ? 'next page' : null;
 }
+
+/** The event that the server will no longer deal for: it was deleted, or access to it ended. */
+export function selectLostEventId({ deck: { sitting } }: RootState): string | null {
+  const refused = sitting?.failure === 'not_found' || sitting?.failure === 'invite_invalid';
+  return refused ? sitting.seat.eventId : null;
+}

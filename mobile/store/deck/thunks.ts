@@ -62,7 +62,7 @@ export const showPassedAgain =
   async (dispatch) => {
     // A pass that is still on its way would reach the server after the others were forgotten.
     if ((await dispatch(sendWaitingChanges())) > 0) {
-      throw { code: 'offline', status: null } satisfies ApiError;
+      throw { code: 'network', status: null } satisfies ApiError;
     }
     await dispatch(forgetPasses.initiate(eventId, { track: false })).unwrap();
     dispatch(handDiscarded(eventId));
