@@ -14,6 +14,7 @@ export interface Settings {
   host: string;
   dataDir: string;
   backupDir: string;
+  webDir: string;
   databaseUrl: string | undefined;
   /** An origin with no trailing slash. Without it, links use the address that a request came to. */
   publicUrl: string | undefined;
@@ -102,6 +103,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     host: env.HOST,
     dataDir,
     backupDir: path.resolve(env.BACKUP_DIR ?? path.join(dataDir, 'backups')),
+    webDir: packaged('dist/web'),
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.PUBLIC_URL,
     supportEmail: env.SUPPORT_EMAIL ?? 'support@gift-discovery.example',

@@ -8,8 +8,10 @@ import { readSettings } from '../settings';
 import { operatorProgram, runProgram } from './program';
 import { relayCommand } from './relay';
 import type { Shell } from './shell';
+import type { StandInFlags } from './stand-in';
 
 const args = process.argv.slice(2);
+const now = (): Date => new Date();
 
 async function relay(dataDir: string, inUse: FolderInUseError): Promise<void> {
   const exitCode = await relayCommand(dataDir, args, shell);
@@ -31,7 +33,7 @@ const shell: Shell = {
     });
     if (!database) return;
     const log = pino({ enabled: false });
-    await work({ db: database.db, settings, log, now: () => new Date() }).finally(database.close);
+    await work({ db: database.db, settings, log, now }).finally(database.close);
   },
 };
 
@@ -45,5 +47,12 @@ program
   .command('serve')
   .description('migrate the database, then serve the API and the web app')
   .action(async () => (await import('./serve')).serve(readSettings(process.env)));
+program
+  .command('stand-in')
+  .description('serve from memory, with switches that delay or fail calls')
+  .option('--delay <ms>', 'hold each call this long')
+  .option('--fail <status>', 'answer each call with 401, 429, 500 or 503')
+  .option('--only <path>', 'apply the switches to paths that start with this')
+  .action(async (flags: StandInFlags) => (await import('./stand-in')).standIn(process.env, flags));
 
 process.exitCode = await runProgram(program, args, shell);

@@ -2,9 +2,12 @@ import { inspect } from 'node:util';
 
 import { Command, CommanderError } from 'commander';
 
+import { Refusal } from '../http/refusal';
 import { OperatorError } from '../operator-error';
+import { addBackupCommand } from './backup';
 import { addCatalogCommands } from './catalog';
 import type { Shell } from './shell';
+import { addUserCommands } from './user';
 
 /** The commands that work on the database, wherever it is open. */
 export function operatorProgram(shell: Shell): Command {
@@ -16,6 +19,8 @@ export function operatorProgram(shell: Shell): Command {
       writeErr: (text) => shell.err.write(text),
     });
   addCatalogCommands(program, shell);
+  addUserCommands(program, shell);
+  addBackupCommand(program, shell);
   return program;
 }
 
@@ -26,7 +31,8 @@ export async function runProgram(program: Command, args: string[], shell: Shell)
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
-    shell.err.write(`${error instanceof OperatorError ? error.message : inspect(error)}\n`);
+    const isExpected = error instanceof OperatorError || error instanceof Refusal;
+    shell.err.write(`${isExpected ? error.message : inspect(error)}\n`);
     return 1;
   }
 }

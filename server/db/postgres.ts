@@ -5,6 +5,7 @@ import pg from 'pg';
 import { OperatorError } from '../operator-error';
 import { migrationsFolder, type Database } from './database';
 
+export const APPLICATION_NAME = 'gift-discovery';
 const CONNECT_TIMEOUT_MS = 10_000;
 
 async function migrateAlone(pool: pg.Pool): Promise<void> {
@@ -21,7 +22,11 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: APPLICATION_NAME,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
   // A lost connection fails the query that uses it. Unheard, its error event would end the process too.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
