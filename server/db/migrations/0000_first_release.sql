@@ -94,6 +94,12 @@ CREATE TABLE "relations" (
 	"birthday" text
 );
 --> statement-breakpoint
+CREATE TABLE "daily_jobs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"done_on" date,
+	"claimed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favorite_people" (
 	"user_id" uuid NOT NULL,
 	"product_id" integer NOT NULL,
