@@ -1,15 +1,29 @@
-import '@/locales/i18n';
-
-import { NavigationContainer } from '@react-navigation/native';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { linking } from '@/navigation/linking';
-import { RootStack } from '@/navigation/RootStack';
+import { Providers } from '@/components/app/Providers';
+import { useIsReady } from '@/hooks/useIsReady';
+import { Navigation } from '@/navigation/Navigation';
+import { Root } from '@/navigation/Root';
+import { createDeviceServices } from '@/services/deviceServices';
+import { createStore } from '@/store/createStore';
+
+void preventAutoHideAsync();
+const { store } = createStore(createDeviceServices());
 
 export function App(): ReactNode {
   return (
-    <NavigationContainer linking={linking}>
-      <RootStack />
-    </NavigationContainer>
+    <Providers store={store}>
+      <Screens />
+    </Providers>
+  );
+}
+
+function Screens(): ReactNode {
+  if (!useIsReady()) return null;
+  return (
+    <Navigation>
+      <Root />
+    </Navigation>
   );
 }

@@ -10,7 +10,7 @@ function isKeyOf<Table extends object>(table: Table, key: unknown): key is keyof
 
 /** What to tell the user about a failed call. Pass a component's own `t` to follow the language. */
 export function errorText(error: unknown, t: TFunction = i18n.t): string {
-  const code = (error as { code?: unknown } | null | undefined)?.code;
+  const code = typeof error === 'string' ? error : (error as { code?: unknown } | undefined)?.code;
   return t(`errors.codes.${isKeyOf(errors.codes, code) ? code : 'internal_error'}`);
 }
 

@@ -14,6 +14,8 @@ import { Relations } from '@/screens/Relations';
 import { SharedList } from '@/screens/SharedList';
 import { SharedWithMe } from '@/screens/SharedWithMe';
 import { Welcome } from '@/screens/Welcome';
+import { useAppSelector } from '@/store/hooks';
+import { selectHasProfile, selectUser } from '@/store/slices/session';
 
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -21,22 +23,29 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack(): ReactNode {
+  const signedIn = useAppSelector((state) => selectUser(state) !== null);
+  const hasProfile = useAppSelector(selectHasProfile);
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="EditProfile" component={EditProfile} />
-      <Stack.Screen name="ProductDetail" component={ProductDetail} />
-      <Stack.Screen name="EventDetail" component={EventDetail} />
-      <Stack.Screen name="EventEditor" component={EventEditor} />
-      <Stack.Screen name="Relations" component={Relations} />
-      <Stack.Screen name="Occasions" component={Occasions} />
-      <Stack.Screen name="Liked" component={Liked} />
-      <Stack.Screen name="SharedList" component={SharedList} />
-      <Stack.Screen name="SharedWithMe" component={SharedWithMe} />
-      <Stack.Screen name="GiftsToBuy" component={GiftsToBuy} />
-      <Stack.Screen name="Privacy" component={Privacy} />
-      <Stack.Screen name="Welcome" component={Welcome} />
-      <Stack.Screen name="ProfileSetup" component={ProfileSetup} />
+      {!signedIn && <Stack.Screen name="Welcome" component={Welcome} />}
+      {signedIn && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetup} />}
+      {hasProfile && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="EditProfile" component={EditProfile} />
+          <Stack.Screen name="ProductDetail" component={ProductDetail} />
+          <Stack.Screen name="EventDetail" component={EventDetail} />
+          <Stack.Screen name="EventEditor" component={EventEditor} />
+          <Stack.Screen name="Relations" component={Relations} />
+          <Stack.Screen name="Occasions" component={Occasions} />
+          <Stack.Screen name="Liked" component={Liked} />
+          <Stack.Screen name="SharedList" component={SharedList} />
+          <Stack.Screen name="SharedWithMe" component={SharedWithMe} />
+          <Stack.Screen name="GiftsToBuy" component={GiftsToBuy} />
+        </Stack.Group>
+      )}
+      <Stack.Screen name="Privacy" component={Privacy} navigationKey={String(signedIn)} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,16 +7,13 @@ import { IconButton, type IconButtonProps } from './IconButton';
 export function BackButton(props: Pick<IconButtonProps, 'variant' | 'style'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <IconButton
-      {...props}
-      icon="arrow-back"
-      label={t('common.back')}
-      onPress={() =>
-        navigation.canGoBack()
-          ? navigation.goBack()
-          : navigation.reset({ routes: [{ name: 'Tabs' }] })
-      }
-    />
-  );
+
+  function goBack(): void {
+    const home = navigation.getState()?.routeNames[0];
+    // A screen opened from a link may have nothing beneath it.
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (home) navigation.dispatch(StackActions.replace(home));
+  }
+
+  return <IconButton {...props} icon="arrow-back" label={t('common.back')} onPress={goBack} />;
 }
