@@ -5,7 +5,8 @@ export const favorites = {
   all: 'All',
   forMe: 'For me',
   and: '{{first}} and {{last}}',
-  save: { label: 'Save', done: 'Saved', product: 'Save {{title}}', edit: 'Saved: {{title}}' },
+  save: { product: 'Save {{title}}', edit: 'Saved: {{title}}' },
+  wish: { add: 'Wish for it', done: 'On my wishlist' },
   toast: {
     saved: 'Saved to Favorites',
     addNote: 'Add a note',
@@ -48,7 +49,6 @@ export const favorites = {
     addPeople: 'Add people',
     note: 'Private note',
     noteHint: 'Size, colour, why. Only you can see it.',
-    onWishlist: 'On my wishlist',
   },
   refine: {
     title: 'Sort and filter',
@@ -90,9 +90,6 @@ export const favorites = {
   liked: {
     title: 'Liked',
     private: 'What you liked in “For me”. Only you can see it.',
-    wish: 'Wish for it',
-    wishFor: 'Wish for it: {{title}}',
-    wished: 'On wishlist',
     emptyTitle: 'Nothing liked yet',
     emptyMessage: 'Swipe right in “For me”, and the gift lands here.',
   },

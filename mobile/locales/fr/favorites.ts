@@ -8,11 +8,10 @@ export const favorites: typeof english = {
   forMe: 'Pour moi',
   and: '{{first}} et {{last}}',
   save: {
-    label: 'Enregistrer',
-    done: 'Enregistré',
     product: 'Enregistrer {{title}}',
     edit: 'Enregistré : {{title}}',
   },
+  wish: { add: 'J’en ai envie', done: 'Sur ma liste' },
   toast: {
     saved: 'Ajouté aux favoris',
     addNote: 'Ajouter une note',
@@ -55,7 +54,6 @@ export const favorites: typeof english = {
     addPeople: 'Ajouter des proches',
     note: 'Note privée',
     noteHint: 'Taille, couleur, pourquoi. Personne d’autre ne la voit.',
-    onWishlist: 'Sur ma liste',
   },
   refine: {
     title: 'Trier et filtrer',
@@ -98,9 +96,6 @@ export const favorites: typeof english = {
   liked: {
     title: 'Aimés',
     private: 'Ce que vous avez aimé dans « Pour moi ». Personne d’autre ne le voit.',
-    wish: 'J’en ai envie',
-    wishFor: 'J’en ai envie : {{title}}',
-    wished: 'Sur ma liste',
     emptyTitle: 'Rien d’aimé pour l’instant',
     emptyMessage: 'Glissez vers la droite dans « Pour moi » et le cadeau arrive ici.',
   },

@@ -8,11 +8,10 @@ export const favorites: typeof english = {
   forMe: 'Voor mij',
   and: '{{first}} en {{last}}',
   save: {
-    label: 'Bewaren',
-    done: 'Bewaard',
     product: '{{title}} bewaren',
     edit: 'Bewaard: {{title}}',
   },
+  wish: { add: 'Wil ik graag', done: 'Op mijn lijst' },
   toast: {
     saved: 'Bewaard bij je favorieten',
     addNote: 'Notitie toevoegen',
@@ -55,7 +54,6 @@ export const favorites: typeof english = {
     addPeople: 'Mensen toevoegen',
     note: 'Privénotitie',
     noteHint: 'Maat, kleur, waarom. Alleen jij ziet dit.',
-    onWishlist: 'Op mijn verlanglijst',
   },
   refine: {
     title: 'Sorteren en filteren',
@@ -98,9 +96,6 @@ export const favorites: typeof english = {
   liked: {
     title: 'Leuk gevonden',
     private: 'Wat je leuk vond in ‘Voor mij’. Alleen jij ziet dit.',
-    wish: 'Wil ik graag',
-    wishFor: 'Wil ik graag: {{title}}',
-    wished: 'Op mijn lijst',
     emptyTitle: 'Nog niets leuk gevonden',
     emptyMessage: 'Veeg naar rechts in ‘Voor mij’ en het cadeau komt hier terecht.',
   },

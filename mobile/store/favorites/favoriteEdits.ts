@@ -6,10 +6,9 @@ import type { Wish } from '@gift-discovery/domain/api/wishlist';
 import { selectList, selectWishesByProduct } from '../copies/selectors';
 import type { AppThunk, RootState } from '../createStore';
 import type { Change } from '../queue/changes';
-import { enqueueWithUndo, reacting, saving, wishing, type Undo } from '../queue/enqueue';
+import { enqueueWithUndo, reacting, rewishing, saving, wishing, type Undo } from '../queue/enqueue';
 
 const unwishing = ({ id }: Product): Change => ({ type: 'unwish', productId: id });
-const wishingAgain = ({ product, note }: Wish): Change => wishing(product, { note });
 
 function manualWishes(state: RootState, products: Product[]): Wish[] {
   const wishes = selectWishesByProduct(state);
@@ -52,7 +51,7 @@ const retag =
           ...edits.map(([{ product, relationIds }]) =>
             saving(product, { relationIds: stillKnown(getState(), relationIds) }),
           ),
-          ...wishes.map(wishingAgain),
+          ...wishes.map(({ product, note }) => wishing(product, { note })),
         ],
       ),
     );
@@ -101,10 +100,10 @@ export const addToWishlist =
 
 export const takeOffWishlist =
   (product: Product): AppThunk<Undo> =>
-  (dispatch, getState) => {
+  (dispatch, getState, { newId }) => {
     const wish = selectWishesByProduct(getState()).get(product.id);
     return dispatch(
-      enqueueWithUndo([unwishing(product)], () => (wish ? [wishingAgain(wish)] : [])),
+      enqueueWithUndo([unwishing(product)], () => (wish ? rewishing(wish, newId) : [])),
     );
   };
 

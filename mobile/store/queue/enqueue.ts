@@ -88,7 +88,7 @@ export const wish = (product: Product, input?: WishInput): AppThunk =>
 export const removeWish = (productId: string): AppThunk => enqueue([{ type: 'unwish', productId }]);
 
 /** The opposite of removing a wish. */
-function rewishing({ product, source, note }: Wish, newId: () => string): Change[] {
+export function rewishing({ product, source, note }: Wish, newId: () => string): Change[] {
   if (source === 'manual') return [wishing(product, { note })];
   const superLike = reacting(newId(), { product, eventId: null, kind: 'superlike' });
   return note === null ? [superLike] : [superLike, wishing(product, { note })];

@@ -1,0 +1,25 @@
+import type { Product } from '@gift-discovery/domain/api/products';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useSave } from '@/hooks/useSave';
+import type { SaveContext } from '@/store/favorites/saveProduct';
+
+interface SaveButtonProps {
+  product: Product;
+  context?: SaveContext;
+}
+
+export function SaveButton({ product, context }: SaveButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { saved, save } = useSave(product, context);
+  return (
+    <IconButton
+      icon={saved ? 'bookmark' : 'bookmark-outline'}
+      variant={saved ? 'soft' : 'neutral'}
+      label={t(saved ? 'favorites.save.edit' : 'favorites.save.product', { title: product.title })}
+      onPress={save}
+    />
+  );
+}
