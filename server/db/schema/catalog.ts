@@ -31,7 +31,7 @@ export const products = pgTable(
     /** The ids of its rows in the feed, which identify it when its title or picture changes. */
     feedIds: text().array().notNull().default([]),
     /** The countries whose feed it came from. Unlike `countries`, a withdrawal leaves these. */
-    feedCountries: text().$type<Country>().array().notNull().default([]),
+    feedCountries: text().array().$type<Country[]>().notNull().default([]),
     /** A digest of its contents, so that an import rewrites only what changed. */
     fingerprint: text().notNull().default(''),
     title: text().notNull(),
@@ -42,9 +42,9 @@ export const products = pgTable(
     imageUrl: text().notNull(),
     buyUrl: text().notNull(),
     priceCents: integer().notNull(),
-    countries: text().$type<Country>().array().notNull(),
-    occasions: text().$type<Occasion>().array().notNull(),
-    relationships: text().$type<Relationship>().array().notNull(),
+    countries: text().array().$type<Country[]>().notNull(),
+    occasions: text().array().$type<Occasion[]>().notNull(),
+    relationships: text().array().$type<Relationship[]>().notNull(),
     adultsOnly: boolean().notNull().default(false),
     demo: boolean().notNull().default(false),
     active: boolean().notNull().default(true),

@@ -1,0 +1,67 @@
+import { foldText } from '@gift-discovery/domain/text';
+
+/** A phrase found in a text, from word `start` up to but without word `end`. */
+export interface Hit<Label> {
+  label: Label;
+  start: number;
+  end: number;
+}
+
+interface Phrase<Label> {
+  label: Label;
+  words: ((word: string) => boolean)[];
+}
+
+const WORD = /[a-z0-9]+|[%+]/g;
+const PATTERN_WORD = /\*?[a-z0-9]+\*?|[%+]/g;
+/** Phrases are filed under this many letters from the fixed end of their first word. */
+const KEY_LENGTH = 3;
+
+const patternWords = (phrase: string): string[] => foldText(phrase).match(PATTERN_WORD) ?? [];
+
+/** A word may have one star, at either end, beside at least three letters. */
+export function isPhrase(phrase: string): boolean {
+  const words = patternWords(phrase);
+  return words.length > 0 && words.every((word) => /^([^*]+|\*[^*]{3,}|[^*]{3,}\*)$/.test(word));
+}
+
+function wordTest(pattern: string): (word: string) => boolean {
+  const letters = pattern.replace('*', '');
+  if (pattern.startsWith('*')) return (word) => word.endsWith(letters);
+  if (pattern.endsWith('*')) return (word) => word.startsWith(letters);
+  const plural = `${letters}s`;
+  return (word) => word === letters || word === plural;
+}
+
+/** Finds any of many phrases in one pass over a text's words, whatever their case and accents. */
+export function phraseFinder<Label>(
+  entries: [phrase: string, label: Label][],
+): (text: string) => Hit<Label>[] {
+  const byStart = new Map<string, Phrase<Label>[]>();
+  const byEnd = new Map<string, Phrase<Label>[]>();
+  for (const [phrase, label] of entries) {
+    const words = patternWords(phrase);
+    const [first = ''] = words;
+    const [index, key] = first.startsWith('*')
+      ? [byEnd, first.slice(-KEY_LENGTH)]
+      : [byStart, first.slice(0, KEY_LENGTH)];
+    index.set(key, [...(index.get(key) ?? []), { label, words: words.map(wordTest) }]);
+  }
+
+  return (text) => {
+    const words = foldText(text).match(WORD) ?? [];
+    const hits: Hit<Label>[] = [];
+    const tryAt = (start: number, phrases: Phrase<Label>[] | undefined): void => {
+      for (const { label, words: tests } of phrases ?? []) {
+        if (tests.every((test, offset) => test(words[start + offset] ?? ''))) {
+          hits.push({ label, start, end: start + tests.length });
+        }
+      }
+    };
+    words.forEach((word, start) => {
+      tryAt(start, byStart.get(word.slice(0, KEY_LENGTH)));
+      tryAt(start, byEnd.get(word.slice(-KEY_LENGTH)));
+    });
+    return hits;
+  };
+}
