@@ -38,7 +38,7 @@ export function planNextYear(
   people: readonly Relation[],
   usualCustom: Custom,
   today: Day,
-): EventPlan & { title: string } {
+): EventPlan & { title: string; date: Day } {
   const { occasion, budgetMinCents, budgetMaxCents, relationIds, custom } = event;
   const afterItsSeason = shiftDay(event.date, SEASON_DAYS + 1);
   const from = afterItsSeason > today ? afterItsSeason : today;

@@ -34,3 +34,8 @@ export function proposedTitle(
 export function customName(t: TFunction, custom: Custom): string {
   return t(custom === 'Antwerp' ? 'occasions.custom.Antwerp' : `common.countries.${custom}`);
 }
+
+/** French and Dutch write days and months in lower case, even where they start a line. */
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
