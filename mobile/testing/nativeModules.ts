@@ -21,4 +21,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
-require('@shopify/flash-list/jestSetup');
+// FlashList's own set-up file names an export that it no longer has.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measure = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measure(390, 844),
+    measureFirstChildLayout: measure(390, 844),
+    measureItemLayout: measure(100, 100),
+  };
+});
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

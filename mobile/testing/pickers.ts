@@ -14,10 +14,5 @@ export function choose(field: string, option: string) {
 /** Opens a date field, and has the platform's picker answer with that instant. */
 export function pickDate(field: string, instant: Date) {
   fireEvent.press(screen.getByRole('button', { name: field }));
-  fireEvent(
-    screen.UNSAFE_getByProps({ testID: 'day-picker', mode: 'date' }),
-    'valueChange',
-    {},
-    instant,
-  );
+  fireEvent(screen.getByTestId('day-picker'), 'valueChange', {}, instant);
 }
