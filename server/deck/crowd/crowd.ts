@@ -1,0 +1,79 @@
+import type { Pace } from '../pace';
+import { tuning } from '../ranking/tuning';
+import type { Slot } from '../slots';
+import { mainDirections } from './directions';
+
+/** What one person liked for one recipient. */
+export type Basket = Slot[];
+
+export interface Standing {
+  /** The chance that someone of unknown taste likes the product. */
+  likeRate: number;
+  /** Products that are liked together point the same way. Empty when nothing is known. */
+  embedding: Float32Array;
+  isPopular: boolean;
+}
+
+/** What is learnt from everyone. It holds figures per product, and nothing per person. */
+export interface Crowd {
+  standings: Map<Slot, Standing>;
+  /** For every other product. */
+  unknown: Standing;
+  bestFirst: Slot[];
+}
+
+const MOST_EMBEDDED = 20_000;
+const POPULAR = { fewestLikes: 10, topShare: 0.05 };
+/** Passes weigh against a product as if it had this many likes more. */
+const BENEFIT_OF_DOUBT = 2;
+
+function standingOf(likes: number, passes: number, tastes: number): Standing {
+  // A product that is often shown gathers likes for that alone; its passes correct for it.
+  const approval = (likes + BENEFIT_OF_DOUBT) / (likes + passes + BENEFIT_OF_DOUBT);
+  const share = (likes + tuning.priorLikes) / (tastes + tuning.priorTastes);
+  return { likeRate: approval * share, embedding: noEmbedding, isPopular: false };
+}
+
+const noEmbedding = new Float32Array(0);
+
+export function emptyCrowd(): Crowd {
+  return { standings: new Map(), unknown: standingOf(0, 0, 0), bestFirst: [] };
+}
+
+export async function learnCrowd(
+  baskets: Basket[],
+  passes: Map<Slot, number>,
+  pace: Pace,
+): Promise<Crowd> {
+  const tastes = baskets.length;
+  const likes = new Map<Slot, number>();
+  await pace(tastes, (row) => {
+    for (const slot of baskets[row] ?? []) likes.set(slot, (likes.get(slot) ?? 0) + 1);
+  });
+  const likesOf = (slot: Slot): number => likes.get(slot) ?? 0;
+
+  const slotsByLikes: Slot[][] = Array.from({ length: tastes + 1 }, () => []);
+  for (const [slot, count] of likes) slotsByLikes[count]?.push(slot);
+  const mostLiked = slotsByLikes.reverse().flat().slice(0, MOST_EMBEDDED);
+
+  const columns = new Map(mostLiked.map((slot, column) => [slot, column]));
+  const rows: number[][] = [];
+  await pace(tastes, (row) =>
+    rows.push((baskets[row] ?? []).flatMap((slot) => columns.get(slot) ?? [])),
+  );
+  const columnMeans = Float64Array.from(mostLiked, (slot) => likesOf(slot) / tastes);
+  const directions = await mainDirections({ rows, columnMeans }, tuning.dimensions, pace);
+  const trust = 1 / Math.sqrt(tastes + tuning.tastesForHalfTrust);
+
+  const standings = new Map<Slot, Standing>();
+  for (const [slot, count] of passes) standings.set(slot, standingOf(likesOf(slot), count, tastes));
+  await pace(mostLiked.length, (column) => {
+    const slot = mostLiked[column] ?? 0;
+    standings.set(slot, {
+      likeRate: standingOf(likesOf(slot), passes.get(slot) ?? 0, tastes).likeRate,
+      embedding: Float32Array.from(directions, (direction) => trust * (direction[column] ?? 0)),
+      isPopular: likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topShare * likes.size,
+    });
+  });
+  return { standings, unknown: standingOf(0, 0, tastes), bestFirst: mostLiked };
+}

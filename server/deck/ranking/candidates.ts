@@ -1,0 +1,30 @@
+import type { Content, Term } from '../index/content';
+import type { Matches } from '../index/matches';
+import type { Slot } from '../slots';
+import { tuning } from './tuning';
+
+/** Keeps a common term cheap under filters that few of its products pass. */
+const MOST_LOOKED_AT = 4000;
+
+export function leadingTerms(weights: Map<Term, number>): Term[] {
+  return [...weights]
+    .filter(([, weight]) => weight > 0)
+    .sort(([, one], [, other]) => other - one)
+    .slice(0, tuning.leadingTerms)
+    .map(([term]) => term);
+}
+
+/** Takes a few matching products for each term. `shift`, from 0 to 1, says where to start looking. */
+export function takeWithTerms(
+  content: Content,
+  matches: Matches,
+  terms: Term[],
+  shift: number,
+): Slot[] {
+  return terms.flatMap((term) => {
+    const slots = content.slotsWith(term);
+    const start = Math.floor(shift * Math.max(0, slots.length - MOST_LOOKED_AT));
+    const looked = slots.subarray(start, start + MOST_LOOKED_AT);
+    return matches.takeAmong(looked, tuning.candidatesPerTerm);
+  });
+}

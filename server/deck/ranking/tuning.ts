@@ -1,0 +1,28 @@
+/** Chosen with `npm run bench -- taste --holdout`, which never reads the judged customers. */
+export const tuning = {
+  /** Directions kept of what people liked together. */
+  dimensions: 64,
+  /** With this many tastes to learn from, what people liked together counts for half. */
+  tastesForHalfTrust: 200,
+  /** Every product starts with this many likes among this many tastes. */
+  priorLikes: 0.5,
+  priorTastes: 5,
+  /** How far a reaction carries to products with the same words, category or brand. */
+  wordsWeight: 0.25,
+  /** How far it carries to products at about the same price. */
+  priceWeight: 0.02,
+  /** How far it carries to all products: some people simply like more cards. */
+  eagernessWeight: 0.05,
+  /** Lets a taste lift products that nobody has liked yet. */
+  leastVariance: 0.01,
+  /** The part of a reaction that says nothing about other products. */
+  noise: 0.04,
+  noisePerVariance: 0.5,
+  /** The bonus for a card whose answer would teach much. */
+  curiosity: 0.2,
+  /** How many candidates come from each source. */
+  popularCandidates: 600,
+  leadingTerms: 12,
+  candidatesPerTerm: 30,
+  spreadCandidates: 120,
+};
