@@ -1,23 +1,21 @@
-import { and, eq, getTableColumns, type Placeholder, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type Placeholder, sql, type SQL } from 'drizzle-orm';
 
+import { suitsAge } from '../catalog/adults-only';
+import { productColumns, type ProductRow } from '../catalog/products';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { events } from '../db/schema/events';
+import { products } from '../db/schema/catalog';
+import { events, relations } from '../db/schema/events';
 import { invites, members } from '../db/schema/sharing';
 import { notFound, Refusal } from '../http/refusal';
 import type { Caller } from './caller';
+import { type List, type ListInSql, onList } from './list';
 
 // Who may touch what. Rows that only their owner ever sees are found by the caller's id instead.
 
 type Id = string | Placeholder | SQL;
 
 export type EventRow = typeof events.$inferSelect;
-
-/** An event's ideas or, with no event, its owner's wishlist. */
-export interface List {
-  ownerId: string;
-  eventId: string | null;
-}
 
 export interface LinkAccess extends List {
   token: string;
@@ -123,6 +121,46 @@ export async function holdLink(tx: Db, caller: Caller, token: string): Promise<L
 export function requireJoined(link: LinkAccess): LinkAccess {
   if (link.role === 'visitor') throw new Refusal('join_required', 'Join this list first.');
   return link;
+}
+
+export async function holdOwnLink(tx: Db, caller: Caller, token: string): Promise<LinkAccess> {
+  const link = await holdLink(tx, caller, token);
+  if (link.role !== 'owner') throw notFound('link of yours');
+  return link;
+}
+
+/** The token of the link through which the user now belongs to the list, or null. */
+export function membershipToken(userId: Id, list: ListInSql): SQL<string | null> {
+  return sql`(
+    select ${invites.token}
+    from ${members} join ${invites} on ${invites.token} = ${members.inviteToken}
+    where ${members.userId} = ${userId} and ${isCurrentMember} and ${onList(invites, list)}
+  )`;
+}
+
+export async function requireMembership(db: Db, caller: Caller, list: List): Promise<void> {
+  const { rows } = await db.execute(sql`select ${membershipToken(caller.id, list)} as token`);
+  if (!rows[0]?.token) throw endedLink();
+}
+
+/** Withdrawn products count, since lists keep them. */
+export async function requireProduct(
+  db: Db,
+  caller: Caller,
+  productId: string,
+): Promise<ProductRow> {
+  const [product] = await db
+    .select(productColumns)
+    .from(products)
+    .where(and(eq(products.id, productId), suitsAge(caller)));
+  if (!product) throw notFound('product');
+  return product;
+}
+
+export async function requireOwnRelations(db: Db, caller: Caller, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const areOwn = and(eq(relations.userId, caller.id), inArray(relations.id, ids));
+  if ((await db.$count(relations, areOwn)) < ids.length) throw notFound('relation');
 }
 
 /** A wishlist's owner must learn nothing of reservations and surprises. */

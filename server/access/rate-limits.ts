@@ -5,6 +5,7 @@ import ipaddr from 'ipaddr.js';
 
 import { serverSecret } from '../accounts/secrets';
 import type { Context } from '../context';
+import { onlyRow } from '../db/only-row';
 import { rateLimits } from '../db/schema/accounts';
 import { Refusal } from '../http/refusal';
 
@@ -37,7 +38,7 @@ export async function countAttempt(context: Context, counter: Counter): Promise<
   const now = context.now();
   const nextReset = new Date(now.getTime() + WINDOW_MS).toISOString();
   const isRunning = gt(rateLimits.resetsAt, now.toISOString());
-  const [tally] = await context.db
+  const tally = await context.db
     .insert(rateLimits)
     .values({ key: await keyOf(context, counter), attempts: 1, resetsAt: nextReset })
     .onConflictDoUpdate({
@@ -47,9 +48,9 @@ export async function countAttempt(context: Context, counter: Counter): Promise<
         resetsAt: sql`case when ${isRunning} then ${rateLimits.resetsAt} else ${nextReset} end`,
       },
     })
-    .returning();
+    .returning().then(onlyRow);
   const allowed = Math.ceil(allowances[counter[0]] * context.settings.rateLimitScale);
-  if (!tally || tally.attempts <= allowed) return;
+  if (tally.attempts <= allowed) return;
   const seconds = Math.ceil((Date.parse(tally.resetsAt) - now.getTime()) / 1000);
   throw new Refusal('rate_limited', 'Too many attempts. Try again later.', seconds);
 }

@@ -7,8 +7,14 @@ import { profileRoutes } from '../accounts/profile-routes';
 import { catalogRoutes } from '../catalog/routes';
 import type { Context } from '../context';
 import { deckRoutes } from '../deck/routes';
+import { eventRoutes } from '../events/event-routes';
+import { relationRoutes } from '../events/relation-routes';
+import { favoriteRoutes } from '../favorites/routes';
 import { privacyRoutes } from '../privacy/routes';
+import { reactionRoutes } from '../reactions/routes';
+import { sharingRoutes } from '../sharing/routes';
 import { webRoutes } from '../web/routes';
+import { wishlistRoutes } from '../wishlist/routes';
 import { closeRoutes } from './admission';
 import { answerFailure } from './failures';
 import { applySchemas } from './schemas';
@@ -21,6 +27,12 @@ const subjects: Routes[] = [
   serviceRoutes,
   authRoutes,
   profileRoutes,
+  reactionRoutes,
+  wishlistRoutes,
+  favoriteRoutes,
+  relationRoutes,
+  eventRoutes,
+  sharingRoutes,
   catalogRoutes,
   deckRoutes,
   privacyRoutes,

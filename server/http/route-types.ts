@@ -27,4 +27,7 @@ export type Routes = (app: App, context: Context) => void | Promise<void>;
 export const noContent = { 204: z.void().describe('Done.') };
 
 export const idParams = z.object({ id: idSchema });
+export const listQuery = z.object({
+  eventId: idSchema.optional().describe('Left out for the wishlist, or "For me".'),
+});
 export const productParams = z.object({ productId: productIdSchema });

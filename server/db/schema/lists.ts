@@ -5,6 +5,7 @@ import {
   integer,
   pgTable,
   primaryKey,
+  smallint,
   text,
   unique,
   uuid,
@@ -68,6 +69,7 @@ export const favoritePeople = pgTable(
     relationId: uuid()
       .notNull()
       .references(() => relations.id, { onDelete: 'cascade' }),
+    position: smallint().notNull().default(0),
   },
   (tag) => [
     primaryKey({ columns: [tag.userId, tag.productId, tag.relationId] }),

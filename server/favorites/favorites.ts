@@ -1,0 +1,86 @@
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
+
+import type { Favorite, FavoriteInput } from '@gift-discovery/domain/api/favorites';
+import { limits } from '@gift-discovery/domain/limits';
+
+import { requireOwnRelations, requireProduct } from '../access/access';
+import type { Caller } from '../access/caller';
+import { writeAs } from '../access/write-as';
+import { suitsAge } from '../catalog/adults-only';
+import { productColumns, toProduct } from '../catalog/products';
+import type { Viewer } from '../catalog/viewer';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { onlyRow } from '../db/only-row';
+import { products } from '../db/schema/catalog';
+import { favoritePeople, favorites } from '../db/schema/lists';
+import { limitReached } from '../http/refusal';
+
+const relationIds = sql<string[]>`array(
+  select ${favoritePeople.relationId}::text from ${favoritePeople}
+  where ${favoritePeople.userId} = ${favorites.userId}
+    and ${favoritePeople.productId} = ${favorites.productId}
+  order by ${favoritePeople.position}
+)`;
+
+/** Newest first: all of them, or the one of a product. */
+export async function listFavorites(
+  db: Db,
+  caller: Caller,
+  viewer: Viewer,
+  productId?: string,
+): Promise<Favorite[]> {
+  const { note, savedPriceCents, createdAt } = favorites;
+  const isWanted = productId === undefined ? undefined : eq(favorites.productId, productId);
+  const rows = await db
+    .select({ product: productColumns, note, relationIds, savedPriceCents, createdAt })
+    .from(favorites)
+    .innerJoin(products, eq(products.id, favorites.productId))
+    .where(and(eq(favorites.userId, caller.id), isWanted, suitsAge(caller)))
+    .orderBy(desc(createdAt), desc(favorites.productId));
+  return rows.map((row) => ({ ...row, product: toProduct(row.product, viewer) }));
+}
+
+async function tagPeople(tx: Db, caller: Caller, productId: string, ids: string[]): Promise<void> {
+  await requireOwnRelations(tx, caller, ids);
+  await tx
+    .delete(favoritePeople)
+    .where(and(eq(favoritePeople.userId, caller.id), eq(favoritePeople.productId, productId)));
+  const userId = caller.id;
+  const tags = ids.map((relationId, position) => ({ userId, productId, relationId, position }));
+  if (tags.length > 0) await tx.insert(favoritePeople).values(tags);
+}
+
+/** Fields that are left out keep their values. */
+export function saveFavorite(
+  { db, now }: Context,
+  caller: Caller,
+  viewer: Viewer,
+  { productId, note, relationIds, restore }: FavoriteInput & { productId: string },
+): Promise<Favorite> {
+  return writeAs(db, caller, async (tx) => {
+    const { priceCents } = await requireProduct(tx, caller, productId);
+    const others = and(eq(favorites.userId, caller.id), ne(favorites.productId, productId));
+    if ((await tx.$count(favorites, others)) >= limits.favorites) {
+      throw limitReached(limits.favorites, 'favorites');
+    }
+    const saved = restore ?? { savedPriceCents: priceCents, createdAt: now().toISOString() };
+    await tx
+      .insert(favorites)
+      .values({ userId: caller.id, productId, note, ...saved })
+      .onConflictDoUpdate({
+        target: [favorites.userId, favorites.productId],
+        set: { note: note === undefined ? sql`${favorites.note}` : note },
+      });
+    if (relationIds) await tagPeople(tx, caller, productId, relationIds);
+    return onlyRow(await listFavorites(tx, caller, viewer, productId));
+  });
+}
+
+export function removeFavorite(db: Db, caller: Caller, productId: string): Promise<void> {
+  return writeAs(db, caller, async (tx) => {
+    await tx
+      .delete(favorites)
+      .where(and(eq(favorites.userId, caller.id), eq(favorites.productId, productId)));
+  });
+}

@@ -1,0 +1,48 @@
+import { favoriteInputSchema, favoriteSchema } from '@gift-discovery/domain/api/favorites';
+import { pageOf } from '@gift-discovery/domain/api/fields';
+
+import { viewerOf } from '../catalog/viewer';
+import { allowConditionalReads } from '../http/conditional';
+import { noContent, productParams, type Routes } from '../http/route-types';
+import { listFavorites, removeFavorite, saveFavorite } from './favorites';
+
+export const favoriteRoutes: Routes = async (app, context) => {
+  const { db, settings } = context;
+  await allowConditionalReads(app);
+
+  app.get(
+    '/favorites',
+    {
+      schema: {
+        summary: 'List favorites, newest first',
+        response: { 200: pageOf(favoriteSchema) },
+      },
+    },
+    async (request) => ({
+      items: await listFavorites(db, request.caller, viewerOf(request, settings)),
+    }),
+  );
+
+  app.put(
+    '/favorites/:productId',
+    {
+      schema: {
+        summary: 'Save a product, or change its private note and people',
+        params: productParams,
+        body: favoriteInputSchema,
+        response: { 200: favoriteSchema },
+      },
+    },
+    (request) =>
+      saveFavorite(context, request.caller, viewerOf(request, settings), {
+        ...request.body,
+        ...request.params,
+      }),
+  );
+
+  app.delete(
+    '/favorites/:productId',
+    { schema: { summary: 'Remove a favorite', params: productParams, response: noContent } },
+    ({ caller, params }) => removeFavorite(db, caller, params.productId),
+  );
+};
