@@ -48,7 +48,8 @@ export async function countAttempt(context: Context, counter: Counter): Promise<
         resetsAt: sql`case when ${isRunning} then ${rateLimits.resetsAt} else ${nextReset} end`,
       },
     })
-    .returning().then(onlyRow);
+    .returning()
+    .then(onlyRow);
   const allowed = Math.ceil(allowances[counter[0]] * context.settings.rateLimitScale);
   if (tally.attempts <= allowed) return;
   const seconds = Math.ceil((Date.parse(tally.resetsAt) - now.getTime()) / 1000);

@@ -75,7 +75,8 @@ async function reactInTurn(tx: Db, caller: Caller, reaction: Reaction): Promise<
   const { userId, productId, eventId, createdAt } = reaction;
   const written = await prepareUpsert(tx)(caller, reaction);
   if (written) {
-    if (makesWish(reaction)) await storeWish(tx, { userId, productId, source: 'superlike', createdAt });
+    if (makesWish(reaction))
+      await storeWish(tx, { userId, productId, source: 'superlike', createdAt });
     return written;
   }
   if (eventId) await requireEventAccess(tx, caller, eventId);

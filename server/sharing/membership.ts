@@ -78,7 +78,10 @@ export async function dropMember(
     await db
       .insert(members)
       .values({ inviteToken: token, userId, removed: true })
-      .onConflictDoUpdate({ target: [members.inviteToken, members.userId], set: { removed: true } });
+      .onConflictDoUpdate({
+        target: [members.inviteToken, members.userId],
+        set: { removed: true },
+      });
   } else {
     await db.delete(members).where(and(stillOn(token), eq(members.userId, userId)));
   }

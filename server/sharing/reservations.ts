@@ -70,7 +70,8 @@ export function reserve(
 ): Promise<Reservation> {
   return writeAs(db, caller, async (tx) => {
     const list = await listToReserveOn(tx, caller, input);
-    if (!seesSecrets(list, caller)) throw new Refusal('invalid_input', 'This is your own wishlist.');
+    if (!seesSecrets(list, caller))
+      throw new Refusal('invalid_input', 'This is your own wishlist.');
 
     const isMine = eq(reservations.userId, caller.id);
     // What has left the list can still be marked as bought by its giver.

@@ -15,5 +15,6 @@ export const sharingRoutes: Routes = async (app, context) => {
     }
     throw error;
   });
-  for (const routes of [linkRoutes, suggestionRoutes, reservationRoutes]) await routes(app, context);
+  for (const routes of [linkRoutes, suggestionRoutes, reservationRoutes])
+    await routes(app, context);
 };

@@ -56,7 +56,11 @@ export const suggestionRoutes: Routes = (app, context) => {
   app.delete(
     '/suggestions/:id',
     {
-      schema: { summary: 'Withdraw or dismiss a suggestion', params: idParams, response: noContent },
+      schema: {
+        summary: 'Withdraw or dismiss a suggestion',
+        params: idParams,
+        response: noContent,
+      },
     },
     ({ caller, params }) => endSuggestion(db, caller, params.id),
   );

@@ -46,7 +46,10 @@ async function storeSuggestion(
   const own = await tx.select().from(suggestions).where(isOwn).for('update');
   const earlier = own.find((row) => row.productId === productId);
   if (earlier) {
-    await tx.update(suggestions).set(revise(earlier, input, now)).where(eq(suggestions.id, earlier.id));
+    await tx
+      .update(suggestions)
+      .set(revise(earlier, input, now))
+      .where(eq(suggestions.id, earlier.id));
     return earlier.id;
   }
   if (own.length >= limits.suggestionsPerMember) {

@@ -7,6 +7,7 @@ import type { Profile } from '@gift-discovery/domain/api/accounts';
 import { occasions } from '@gift-discovery/domain/occasions';
 import { countries, relationships } from '@gift-discovery/domain/vocabulary';
 
+import { raiseRevision } from '../catalog/revision';
 import type { Context } from '../context';
 import { products } from '../db/schema/catalog';
 import { buildApp } from '../http/app';
@@ -111,6 +112,7 @@ export class TestServer {
       .insert(products)
       .values(rows)
       .returning({ id: products.id });
+    await raiseRevision(this.context.db);
     return added.map(({ id }) => id);
   }
 }

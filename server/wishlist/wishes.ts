@@ -48,7 +48,10 @@ export async function storeWish(tx: Db, wish: NewWish): Promise<WishRow> {
       .values(wish)
       .onConflictDoUpdate({
         target: [wishes.userId, wishes.productId],
-        set: { source: wish.source === 'manual' ? 'manual' : sql`${wishes.source}`, note: wish.note },
+        set: {
+          source: wish.source === 'manual' ? 'manual' : sql`${wishes.source}`,
+          note: wish.note,
+        },
       })
       .returning(),
   );

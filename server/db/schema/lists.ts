@@ -43,6 +43,7 @@ export const reactions = pgTable(
     unique('reactions_once')
       .on(reaction.userId, reaction.eventId, reaction.productId)
       .nullsNotDistinct(),
+    index('reactions_latest').on(reaction.userId, reaction.eventId, reaction.at),
     index()
       .on(reaction.eventId)
       .where(sql`${reaction.eventId} is not null`),
