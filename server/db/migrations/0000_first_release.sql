@@ -104,6 +104,7 @@ CREATE TABLE "favorite_people" (
 	"user_id" uuid NOT NULL,
 	"product_id" integer NOT NULL,
 	"relation_id" uuid NOT NULL,
+	"position" smallint DEFAULT 0 NOT NULL,
 	CONSTRAINT "favorite_people_user_id_product_id_relation_id_pk" PRIMARY KEY("user_id","product_id","relation_id")
 );
 --> statement-breakpoint
@@ -208,6 +209,7 @@ CREATE INDEX "event_people_relation_id_index" ON "event_people" USING btree ("re
 CREATE INDEX "events_user_id_index" ON "events" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "relations_user_id_index" ON "relations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "favorite_people_relation_id_index" ON "favorite_people" USING btree ("relation_id");--> statement-breakpoint
+CREATE INDEX "reactions_latest" ON "reactions" USING btree ("user_id","event_id","at");--> statement-breakpoint
 CREATE INDEX "reactions_event_id_index" ON "reactions" USING btree ("event_id") WHERE "reactions"."event_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_per_event" ON "invites" USING btree ("event_id") WHERE not "invites"."revoked";--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_per_wishlist" ON "invites" USING btree ("owner_id") WHERE not "invites"."revoked" and "invites"."event_id" is null;--> statement-breakpoint
