@@ -1,30 +1,36 @@
 import type { DeckQuery } from '@gift-discovery/domain/api/deck';
 import type { EventOutline } from '@gift-discovery/domain/api/events';
 import type { Relation } from '@gift-discovery/domain/api/relations';
+import type { Occasion } from '@gift-discovery/domain/occasions';
 import { useTranslation } from 'react-i18next';
 
-import type { RelationshipFilter, SelfFilters } from '@/store/deck/deckPrefsSlice';
+import type { RelationshipFilter } from '@/store/deck/deckPrefsSlice';
 import type { Seat } from '@/store/deck/hand';
 import { selectDeckPrefs, selectHand } from '@/store/deck/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/slices/session';
+import type { Budget } from '@/utils/widerBudget';
 
 import { useList } from './useList';
 
-export interface SelfContext {
-  kind: 'self';
+/** The filters in force, wherever they come from. */
+interface Filtered {
   seat: Seat;
-  filters: SelfFilters;
+  occasion: Occasion | null;
+  relationship: RelationshipFilter;
+  budget: Budget;
 }
 
-export interface EventContext {
+export interface SelfContext extends Filtered {
+  kind: 'self';
+}
+
+export interface EventContext extends Filtered {
   kind: 'event';
-  seat: Seat;
   event: EventOutline;
   /** Null when the event is the user's own. */
   ownerName: string | null;
   firstPerson: Relation | undefined;
-  relationship: RelationshipFilter;
   /** Whether the relationship was chosen in Filters. */
   overridden: boolean;
 }
@@ -63,9 +69,9 @@ export function useDeckContext(): DeckContext {
   const applied = useAppSelector((state) => selectHand(state, eventSeat)?.relationship);
 
   if (mode === 'self') {
-    const { occasion, minCents: min, maxCents: max } = selfFilters;
-    const seat = seatFor({ occasion: occasion ?? undefined, min, max });
-    return { kind: 'self', seat, filters: selfFilters };
+    const { occasion, ...budget } = selfFilters;
+    const query = { occasion: occasion ?? undefined, min: budget.minCents, max: budget.maxCents };
+    return { kind: 'self', seat: seatFor(query), occasion, relationship: 'self', budget };
   }
   if (currentEventId === null) return { kind: 'no event', seat: null };
   if (!event) {
@@ -78,6 +84,8 @@ export function useDeckContext(): DeckContext {
     kind: 'event',
     seat: eventSeat,
     event,
+    occasion: event.occasion,
+    budget: { minCents: event.budgetMinCents, maxCents: event.budgetMaxCents },
     ownerName: own ? null : (joined?.ownerName ?? null),
     firstPerson,
     relationship: chosen ?? firstPerson?.relationship ?? applied ?? 'any',

@@ -66,7 +66,6 @@ export const deck = {
   picker: {
     title: 'Which event?',
     upcoming: 'Upcoming',
-    joined: 'Shared with me',
     past: 'Past',
     organisedBy: 'organised by {{name}}',
     newEvent: 'New event',

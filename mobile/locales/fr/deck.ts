@@ -68,7 +68,6 @@ export const deck: typeof english = {
   picker: {
     title: 'Quel événement ?',
     upcoming: 'À venir',
-    joined: 'Partagés avec moi',
     past: 'Passés',
     organisedBy: 'organisé par {{name}}',
     newEvent: 'Nouvel événement',

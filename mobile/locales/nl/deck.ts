@@ -68,7 +68,6 @@ export const deck: typeof english = {
   picker: {
     title: 'Welk evenement?',
     upcoming: 'Binnenkort',
-    joined: 'Gedeeld met mij',
     past: 'Voorbij',
     organisedBy: 'georganiseerd door {{name}}',
     newEvent: 'Nieuw evenement',

@@ -1,5 +1,5 @@
 import type { Card } from '@gift-discovery/domain/api/deck';
-import { needsNextPage, needsRefresh } from '@gift-discovery/domain/dealing';
+import { keptOnRefresh, needsNextPage, needsRefresh } from '@gift-discovery/domain/dealing';
 
 import type { ApiErrorCode } from '../api/apiError';
 import type { RootState } from '../createStore';
@@ -51,4 +51,12 @@ export function selectDueDeal(state: RootState): 'refresh' | 'next page' | null 
 export function selectLostEventId({ deck: { sitting } }: RootState): string | null {
   const refused = sitting?.failure === 'not_found' || sitting?.failure === 'invite_invalid';
   return refused ? sitting.seat.eventId : null;
+}
+
+/** From front to back: the cards that have just left, the top card, and the one under it. */
+export function selectCardsInSight(state: RootState, seat: Seat): Card[] {
+  const hand = selectHand(state, seat);
+  if (!hand) return [];
+  const departed = hand.departed.map(({ productId }) => productId).reverse();
+  return [...departed, ...keptOnRefresh(hand.queue)].flatMap((id) => hand.cards[id] ?? []);
 }

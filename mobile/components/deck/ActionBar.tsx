@@ -1,0 +1,88 @@
+import type { Product } from '@gift-discovery/domain/api/products';
+import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+
+import { PartnerNote } from '@/components/products/PartnerNote';
+import { useBuy } from '@/hooks/useBuy';
+import { useSave } from '@/hooks/useSave';
+import { radius, space } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+import { reactionLooks } from './reactionLooks';
+import { RoundAction } from './RoundAction';
+
+type Aim = SharedValue<ReactionKind | null>;
+
+interface ActionBarProps {
+  /** Without a product the buttons are off. */
+  product: Product | undefined;
+  eventId: string | null;
+  onReact: (kind: ReactionKind) => void;
+  aim?: Aim;
+}
+
+export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const buy = useBuy();
+  const { saved, save } = useSave(product, { eventId });
+  const disabled = !product;
+
+  const reaction = (kind: ReactionKind): ReactNode => (
+    <RoundAction
+      silent
+      icon={reactionLooks[kind].icon}
+      tone={reactionLooks[kind].tone}
+      label={t(`deck.actions.${kind}`)}
+      disabled={disabled}
+      onPress={() => onReact(kind)}
+    >
+      {aim && <Halo kind={kind} aim={aim} />}
+    </RoundAction>
+  );
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.buttons}>
+        {reaction('pass')}
+        <RoundAction
+          minor
+          icon={saved ? 'bookmark' : 'bookmark-outline'}
+          tone={saved ? 'brand' : 'plain'}
+          label={t(saved ? 'deck.actions.saved' : 'deck.actions.save')}
+          disabled={disabled}
+          onPress={save}
+        />
+        {reaction('superlike')}
+        {reaction('like')}
+        <RoundAction
+          minor
+          icon="bag-handle-outline"
+          tone="plain"
+          label={t('deck.actions.buy')}
+          disabled={disabled}
+          onPress={() => product && buy(product)}
+        />
+      </View>
+      <PartnerNote />
+    </View>
+  );
+}
+
+/** Rings a button while letting go of the card would press it. */
+function Halo({ kind, aim }: { kind: ReactionKind; aim: Aim }): ReactNode {
+  const { colors } = useTheme();
+  const glow = useAnimatedStyle(() => ({
+    opacity: withTiming(aim.get() === kind ? 0.3 : 0, { duration: 120 }),
+  }));
+  const paint = { backgroundColor: colors[reactionLooks[kind].ink] };
+  return <Animated.View style={[styles.halo, paint, glow]} />;
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.sm },
+  buttons: { flexDirection: 'row', justifyContent: 'space-between' },
+  halo: { position: 'absolute', inset: -5, borderRadius: radius.pill },
+});
