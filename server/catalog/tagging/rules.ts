@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { parse as parseYaml } from 'yaml';
 import * as z from 'zod';
 
 import { occasions } from '@gift-discovery/domain/occasions';
@@ -9,29 +10,36 @@ import { OperatorError } from '../../operator-error';
 import { packaged } from '../../paths';
 import { isPhrase } from './phrases';
 
-export const standardRulesFile = packaged('server/catalog/tagging/rules.json');
+export const standardRulesFile = packaged('server/catalog/tagging/rules.yaml');
 
-const phrase = z.string().refine(isPhrase, 'needs a word, and three letters beside a star');
-/** Comma-separated, in one text or several, so that each language can have its line. */
-const phrases = z
-  .union([z.string(), z.array(z.string())])
-  .transform((texts) => [texts].flat().flatMap((text) => text.split(',')))
-  .pipe(z.array(phrase))
-  .default([]);
+const phrase = z.string().refine(isPhrase, {
+  error: ({ input }) =>
+    `"${String(input)}" needs a word, with at most one star beside three letters`,
+});
+
+/** Comma-separated text, or a YAML list. */
+function listOf<Item>(item: z.ZodType<Item, string>): z.ZodType<Item[]> {
+  const split = (value: unknown): string[] =>
+    String(value ?? '')
+      .split(',')
+      .map((part) => part.trim())
+      .filter(Boolean);
+  return z.preprocess(split, z.array(item)).default([]);
+}
 
 const ruleSchema = z.strictObject({
   name: z.string(),
-  words: phrases,
-  mentions: phrases,
-  except: phrases,
-  categories: z.array(z.string()).default([]),
-  ageGroups: z.array(z.string().toLowerCase()).default([]),
+  words: listOf(phrase),
+  mentions: listOf(phrase),
+  except: listOf(phrase),
+  categories: listOf(z.string().toLowerCase()),
+  ageGroups: listOf(z.string().toLowerCase()),
   minEuros: z.number().default(0),
   maxEuros: z.number().default(Infinity),
-  occasions: z.array(z.enum(occasions)).default([]),
-  relationships: z.array(z.enum(relationships)).default([]),
-  onlyOccasions: z.array(z.enum(occasions)).default([]),
-  onlyRelationships: z.array(z.enum(relationships)).default([]),
+  occasions: listOf(z.enum(occasions)),
+  relationships: listOf(z.enum(relationships)),
+  onlyOccasions: listOf(z.enum(occasions)),
+  onlyRelationships: listOf(z.enum(relationships)),
   adultsOnly: z.boolean().default(false),
 });
 export type Rule = z.infer<typeof ruleSchema>;
@@ -39,7 +47,7 @@ export type Rule = z.infer<typeof ruleSchema>;
 export async function readRules(file: string = standardRulesFile): Promise<Rule[]> {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
-    return z.array(ruleSchema).parse(JSON.parse(text));
+    return z.array(ruleSchema).min(1).parse(parseYaml(text));
   } catch (error) {
     const problem = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
     throw new OperatorError(`The rules in ${file} cannot be used:\n${problem}`);

@@ -70,7 +70,7 @@ export function createTagger(rules: Rule[]): Tagger {
       ...classifying.filter(
         (rule) =>
           rule.ageGroups.includes(ageGroup) ||
-          gift.categories.some((category) => rule.categories.includes(category)),
+          gift.categories.some((category) => rule.categories.includes(category.toLowerCase())),
       ),
     ]);
     const applied = [...candidates].filter(
