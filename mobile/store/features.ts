@@ -2,6 +2,7 @@ import { deckPrefsReducer } from './deck/deckPrefsSlice';
 import { deckReducer } from './deck/deckSlice';
 import type { Persistence } from './persistence/persistence';
 import { calendarPrefsReducer } from './slices/calendarPrefsSlice';
+import { pendingLinkSlice } from './slices/pendingLink';
 import { preferencesSlice } from './slices/preferences';
 
 /** The slices that features own, and how long the device keeps each. */
@@ -11,6 +12,7 @@ export function featureReducers({ forAccount, forDevice }: Persistence) {
     calendarPrefs: forAccount('calendarPrefs', calendarPrefsReducer),
     deck: forAccount('deck', deckReducer, { whitelist: ['hands'] }),
     deckPrefs: forAccount('deckPrefs', deckPrefsReducer),
+    pendingLink: forDevice('pendingLink', pendingLinkSlice.reducer),
     preferences: forDevice('preferences', preferencesSlice.reducer),
   };
 }
