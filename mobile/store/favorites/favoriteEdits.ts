@@ -3,10 +3,12 @@ import type { Product } from '@gift-discovery/domain/api/products';
 import type { Like } from '@gift-discovery/domain/api/reactions';
 import type { Wish } from '@gift-discovery/domain/api/wishlist';
 
+import { eventsApi } from '../api/eventsApi';
 import { selectList, selectWishesByProduct } from '../copies/selectors';
 import type { AppThunk, RootState } from '../createStore';
 import type { Change } from '../queue/changes';
 import { enqueueWithUndo, reacting, rewishing, saving, wishing, type Undo } from '../queue/enqueue';
+import { selectIsOnline } from '../slices/connection';
 
 const unwishing = ({ id }: Product): Change => ({ type: 'unwish', productId: id });
 
@@ -104,6 +106,16 @@ export const takeOffWishlist =
     const wish = selectWishesByProduct(getState()).get(product.id);
     return dispatch(
       enqueueWithUndo([unwishing(product)], () => (wish ? rewishing(wish, newId) : [])),
+    );
+  };
+
+/** Lets `addToEvent` know what the event has. Offline, the device's copy has to do. */
+export const loadIdeas =
+  (eventId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (!selectIsOnline(getState())) return;
+    await dispatch(
+      eventsApi.endpoints.ideas.initiate(eventId, { subscribe: false, forceRefetch: true }),
     );
   };
 

@@ -1,0 +1,62 @@
+import type { Favorite } from '@gift-discovery/domain/api/favorites';
+import { useState } from 'react';
+
+import { selectList, selectWishesByProduct } from '@/store/copies/selectors';
+import { useAppSelector } from '@/store/hooks';
+import {
+  noRefinements,
+  refineFavorites,
+  searchFavorites,
+  type Refinements,
+} from '@/utils/findFavorites';
+
+/** `'all'`, `'me'`, or a relation's id. */
+export type Audience = string;
+
+export interface Criteria {
+  typed: string;
+  audience: Audience;
+  refinements: Refinements;
+}
+
+const everything: Criteria = { typed: '', audience: 'all', refinements: noRefinements };
+
+export interface FavoriteFinder {
+  criteria: Criteria;
+  found: Favorite[];
+  change(criteria: Partial<Criteria>): void;
+  showAll(): void;
+}
+
+/** Each new `arrival`, from a link that names a person, shows all of that person's ideas. */
+export function useFavoriteFinder(
+  favorites: Favorite[],
+  arrival?: { relationId?: string },
+): FavoriteFinder {
+  const [criteria, setCriteria] = useState(everything);
+  const [lastArrival, setLastArrival] = useState<typeof arrival>();
+  if (arrival !== lastArrival) {
+    setLastArrival(arrival);
+    if (arrival?.relationId) setCriteria({ ...everything, audience: arrival.relationId });
+  }
+
+  const wishes = useAppSelector(selectWishesByProduct);
+  const personExists = useAppSelector((state) =>
+    selectList(state, 'relations')?.some(({ id }) => id === criteria.audience),
+  );
+  const audience = criteria.audience === 'me' || personExists ? criteria.audience : 'all';
+
+  const meant = favorites.filter(
+    ({ product, relationIds }) =>
+      audience === 'all' ||
+      (audience === 'me' ? wishes.has(product.id) : relationIds.includes(audience)),
+  );
+  const refined = refineFavorites(meant, criteria.refinements);
+
+  return {
+    criteria: { ...criteria, audience },
+    found: searchFavorites(refined, criteria.typed),
+    change: (changed) => setCriteria((before) => ({ ...before, ...changed })),
+    showAll: () => setCriteria(everything),
+  };
+}
