@@ -63,7 +63,9 @@ function announcingOwner(reducer: Reducer<RootState>): Reducer<RootState> {
 export function createStore(services: Services): RunningStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   const listen = listeners.startListening as Listen;
-  const persistence = createPersistence(services.storage, () => selectOwner(store.getState()));
+  // redux-persist flushes from inside a reducer, where the store may not be read.
+  let owner: string | null = null;
+  const persistence = createPersistence(services.storage, () => owner);
   const queue = createDurableQueue(services.storage, () =>
     store.dispatch(noticeRaised('storageFailed')),
   );
@@ -89,6 +91,7 @@ export function createStore(services: Services): RunningStore {
     devTools: false,
   });
 
+  store.subscribe(() => (owner = selectOwner(store.getState())));
   keepSending(listen, () => queue.recover(store.dispatch));
   const stopRefreshing = keepFresh(store, listen, services);
 
