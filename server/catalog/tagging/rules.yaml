@@ -45,7 +45,8 @@
     lie de vin, vinaigre de vin, vinaigre de cidre, vanille bourbon, couleur champagne,
     couleur cognac, cuir cognac,
     zonder alcohol, *zwijn, gemberbier, kleur champagne, kleur cognac, leer cognac, cognac leer,
-    cognac leren,
+    cognac leren, *knuffel beer, pluche beer, pluchen beer, teddy beer, kleine beer, bruine beer,
+    de beer, met beer, beer knuffel*,
     alcohol free, non alcoholic, ginger beer, root beer, wine glass*, beer glass*, cider vinegar,
     bourbon vanilla, cognac leather
   categories: >

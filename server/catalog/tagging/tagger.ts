@@ -52,12 +52,14 @@ function choose<Name>(vocabulary: readonly Name[], only: Name[][], added: Name[]
   return vocabulary.filter((name) => lists.some((names) => names.includes(name)));
 }
 
+export function hasClues({ words, mentions, categories, ageGroups }: Rule): boolean {
+  return [words, mentions, categories, ageGroups].some((clues) => clues.length > 0);
+}
+
 export function createTagger(rules: Rule[]): Tagger {
   const namedIn = clueFinder(rules, (rule) => [...rule.words, ...rule.mentions]);
   const mentionedIn = clueFinder(rules, (rule) => rule.mentions);
-  const unconditional = rules.filter((rule) =>
-    [rule.words, rule.mentions, rule.categories, rule.ageGroups].every((list) => !list.length),
-  );
+  const unconditional = rules.filter((rule) => !hasClues(rule));
   const classifying = rules.filter((rule) => rule.categories.length + rule.ageGroups.length > 0);
 
   return (gift) => {
