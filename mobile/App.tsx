@@ -1,6 +1,7 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { Providers } from '@/components/app/Providers';
 import { useIsReady } from '@/hooks/useIsReady';
 import { Navigation } from '@/navigation/Navigation';
@@ -19,11 +20,18 @@ export function App(): ReactNode {
   );
 }
 
+/** After a crash the app reopens on its first screen, and not on the address that crashed. */
+const firstScreen = { routes: [] };
+
 function Screens(): ReactNode {
   if (!useIsReady()) return null;
   return (
-    <Navigation>
-      <Root />
-    </Navigation>
+    <ErrorBoundary>
+      {(recovered) => (
+        <Navigation initialState={recovered ? firstScreen : undefined}>
+          <Root />
+        </Navigation>
+      )}
+    </ErrorBoundary>
   );
 }

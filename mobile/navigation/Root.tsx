@@ -1,8 +1,27 @@
 import type { ReactNode } from 'react';
 
+import { ReauthSheet } from '@/components/account/ReauthSheet';
+import { useCrashReporting } from '@/hooks/useCrashReporting';
+import { useReminderSchedule } from '@/hooks/useReminderSchedule';
+import { useSyncNotices } from '@/hooks/useSyncNotices';
+
 import { RootStack } from './RootStack';
 
 /** The screens, and what runs beside them whichever one is open. */
 export function Root(): ReactNode {
-  return <RootStack />;
+  return (
+    <>
+      <RootStack />
+      <ReauthSheet />
+      <BackgroundWork />
+    </>
+  );
+}
+
+/** A component of its own, so that what these hooks watch redraws no screen. */
+function BackgroundWork(): null {
+  useCrashReporting();
+  useSyncNotices();
+  useReminderSchedule();
+  return null;
 }

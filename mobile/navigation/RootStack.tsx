@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { FavoriteSheet } from '@/components/favorites/FavoriteSheet';
 import { EditProfile } from '@/screens/EditProfile';
 import { EventDetail } from '@/screens/EventDetail';
 import { EventEditor } from '@/screens/EventEditor';
@@ -22,6 +23,16 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** A product can be saved from any screen, and the sheet that follows belongs to that screen. */
+function withFavoriteSheet({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <FavoriteSheet />
+    </>
+  );
+}
+
 export function RootStack(): ReactNode {
   const signedIn = useAppSelector((state) => selectUser(state) !== null);
   const hasProfile = useAppSelector(selectHasProfile);
@@ -31,7 +42,7 @@ export function RootStack(): ReactNode {
       {!signedIn && <Stack.Screen name="Welcome" component={Welcome} />}
       {signedIn && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetup} />}
       {hasProfile && (
-        <Stack.Group>
+        <Stack.Group screenLayout={withFavoriteSheet}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="EditProfile" component={EditProfile} />
           <Stack.Screen name="ProductDetail" component={ProductDetail} />

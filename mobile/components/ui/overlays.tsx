@@ -1,15 +1,42 @@
-import { Portal } from '@gorhom/portal';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-export { PortalProvider as OverlayHost } from '@gorhom/portal';
 export { Fragment as TopLayer } from 'react';
 
 export interface OverlayProps {
   label: string;
   onRequestClose: () => void;
   children: ReactNode;
+}
+
+/** The ids of the open overlays, from the lowest up. Screen readers meet only the last. */
+const OpenOverlays = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([
+  [],
+  () => undefined,
+]);
+
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const open = useState<string[]>([]);
+  return (
+    <OpenOverlays value={open}>
+      <PortalProvider>
+        <View collapsable={false} aria-hidden={open[0].length > 0} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+      </PortalProvider>
+    </OpenOverlays>
+  );
 }
 
 /**
@@ -19,21 +46,30 @@ export interface OverlayProps {
 export function Overlay({ onRequestClose, children }: OverlayProps): ReactNode {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const [open, setOpen] = useContext(OpenOverlays);
+  const id = useId();
+  const onTop = open.at(-1) === id;
+
+  useEffect(() => {
+    setOpen((ids) => [...ids, id]);
+    return () => setOpen((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpen]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onRequestClose();
-      return true;
+      if (onTop) onRequestClose();
+      return onTop;
     });
     return () => subscription.remove();
-  }, [onRequestClose]);
+  }, [onRequestClose, onTop]);
 
   return (
     <Portal>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <View
-            accessibilityViewIsModal
+            collapsable={false}
+            aria-hidden={!onTop}
             onAccessibilityEscape={onRequestClose}
             style={StyleSheet.absoluteFill}
           >

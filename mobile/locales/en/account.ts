@@ -1,1 +1,60 @@
-export const account = {};
+export const account = {
+  tagline: 'The right gift, one swipe away.',
+  promise: 'Your data is yours: you can delete it at any time.',
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{limit}} characters.',
+  wrongPassword: 'Wrong password.',
+  signIn: {
+    tab: 'Sign in',
+    submit: 'Sign in',
+  },
+  signUp: {
+    tab: 'Create an account',
+    submit: 'Create my account',
+  },
+  reset: {
+    link: 'Forgot your password?',
+    title: 'Forgotten password',
+    message:
+      'Write to support from your account’s address. They will answer with a code to enter here.',
+    mailSubject: 'Gift Discovery: I forgot my password',
+    code: 'Code from support',
+    wrongCode: 'This code is wrong or has expired, or is for another address.',
+    submit: 'Save and sign in',
+  },
+  reauth: {
+    title: 'Is it really you?',
+    submit: 'Continue',
+  },
+  setup: {
+    title: 'Let’s get to know you',
+    message: 'A few details, and your first gift ideas are ready.',
+    submit: 'Discover my ideas',
+  },
+  profile: {
+    edit: 'Edit profile',
+    saved: 'Profile saved',
+    name: 'First name',
+    nameHint: 'The name that your friends will see.',
+    country: 'Country',
+    countryHint: 'So that we show the right products and holidays.',
+    birthDate: 'Date of birth',
+    birthDateHint: 'For ages {{age}} and over.',
+    gender: 'Gender',
+  },
+  genders: {
+    female: 'Female',
+    male: 'Male',
+    other: 'Other',
+    undisclosed: 'Prefer not to say',
+  },
+  signOut: {
+    action: 'Sign out',
+    unsent_one: '{{count}} change is not sent yet',
+    unsent_other: '{{count}} changes are not sent yet',
+    warning: 'What is waiting stays on this device, and is sent only when you sign in here again.',
+    anyway: 'Sign out anyway',
+  },
+};
