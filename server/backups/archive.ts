@@ -6,9 +6,8 @@ import { createGunzip, createGzip } from 'node:zlib';
 
 import type { Context } from '../context';
 import { OperatorError } from '../operator-error';
-import { engineFor } from './engine';
+import { CLOSING_LINE, engineFor } from './engine';
 
-const CLOSING_LINE = '-- PostgreSQL database dump complete';
 const TAIL_LENGTH = 300;
 
 export function backupName(takenAt: Date): string {

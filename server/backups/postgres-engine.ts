@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 
 import { OperatorError } from '../operator-error';
-import { dumpOptions, type Engine } from './engine';
+import type { Engine } from './engine';
 
 interface Tool {
   child: ChildProcessWithoutNullStreams;
@@ -33,7 +33,11 @@ function startTool(name: string, args: string[], databaseUrl: string): Tool {
 export function postgresEngine(databaseUrl: string): Engine {
   return {
     async *dump() {
-      const { child, failure } = startTool('pg_dump', dumpOptions, databaseUrl);
+      const { child, failure } = startTool(
+        'pg_dump',
+        ['--no-owner', '--no-privileges'],
+        databaseUrl,
+      );
       yield* child.stdout;
       const error = await failure;
       if (error) throw error;

@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+import path from 'node:path';
+
 import { CommanderError } from 'commander';
 import { pino } from 'pino';
 
@@ -47,6 +49,16 @@ program
   .command('serve')
   .description('migrate the database, then serve the API and the web app')
   .action(async () => (await import('./serve')).serve(readSettings(process.env)));
+program
+  .command('restore <file>')
+  .description(
+    'replace the database with a backup, less what was deleted since; stop the servers first',
+  )
+  .action(async (file: string) => {
+    const { restore } = await import('../backups/restore');
+    await restore({ settings: readSettings(process.env), now }, path.resolve(shell.cwd, file));
+    shell.out.write('Restored. Everyone must sign in again.\n');
+  });
 program
   .command('stand-in')
   .description('serve from memory, with switches that delay or fail calls')

@@ -1,3 +1,4 @@
+import { finishRestore } from '../backups/restore';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
 import { buildApp } from '../http/app';
@@ -11,6 +12,7 @@ import { acceptCommands } from './relay';
 export async function serve(settings: Settings): Promise<void> {
   const { db, close } = await openDatabase(settings);
   const context: Context = { db, settings, log: await openLog(settings), now: () => new Date() };
+  await finishRestore(context);
 
   const isEmbedded = !settings.databaseUrl;
   if (isEmbedded) await loadDemoIfEmpty(context);
