@@ -23,7 +23,7 @@ export default defineConfig({
     launchOptions: { executablePath: findBrowser() },
   },
   webServer: {
-    command: 'npx tsx support/serve.ts',
+    command: 'node --import tsx support/serve.ts',
     url: `${baseURL}/health`,
     env: { PORT: port },
     timeout: 120_000,

@@ -1,8 +1,14 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OverlayHost } from '@/components/ui/overlays';
+import { Toasts } from '@/components/ui/Toasts';
 import { useTheme } from '@/theme/useTheme';
 
 import { linking } from './linking';
@@ -16,8 +22,15 @@ interface NavigationProps {
 export function Navigation({ children, initialState }: NavigationProps): ReactNode {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
+  const navigator = useNavigationContainerRef();
+  const [stacked, setStacked] = useState(false);
+  const follow = (): void => setStacked((navigator.getRootState()?.index ?? 0) > 0);
+
   return (
     <NavigationContainer
+      ref={navigator}
+      onReady={follow}
+      onStateChange={follow}
       linking={linking}
       initialState={initialState}
       documentTitle={{ formatter: () => t('common.appName') }}
@@ -28,6 +41,7 @@ export function Navigation({ children, initialState }: NavigationProps): ReactNo
       }}
     >
       <OverlayHost>{children}</OverlayHost>
+      <Toasts clearBackButton={stacked} />
     </NavigationContainer>
   );
 }

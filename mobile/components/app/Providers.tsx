@@ -5,7 +5,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { KeyboardProvider } from '@/components/ui/keyboard';
-import { Toasts } from '@/components/ui/Toasts';
 import type { AppStore } from '@/store/createStore';
 import { size } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
@@ -25,7 +24,6 @@ export function Providers({ store, children }: ProvidersProps): ReactNode {
           <KeyboardProvider>
             <Preferences>
               <Column>{children}</Column>
-              <Toasts />
             </Preferences>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -19,7 +19,7 @@ export function ProfileBanner(): ReactNode {
 
   return (
     <Banner style={styles.banner}>
-      <Avatar name={user.name} size={56} tone="accent" />
+      <Avatar name={user.name} size={52} tone="accent" />
       <View accessible style={styles.identity}>
         <Text variant="heading">{user.name}</Text>
         <Text variant="label">{user.email}</Text>

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -69,6 +69,9 @@ function OpenSheet({
           topInset={insets.top + space.xl}
           enablePanDownToClose={!onCloseAttempt}
           keyboardBlurBehavior="restore"
+          // Attached, it lies in a box that a browser scrolls when the focus enters too early.
+          detached={Platform.OS === 'web'}
+          enableOverDrag={false}
           backgroundComponent={null}
           handleComponent={Grip}
           style={styles.sheet}
@@ -76,7 +79,7 @@ function OpenSheet({
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
-              <View>
+              <View style={styles.introduction}>
                 <View style={styles.header}>
                   <Text
                     variant="title"
@@ -129,6 +132,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.divider,
   },
   content: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.xxs },
+  introduction: { gap: space.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
   footer: { gap: space.sm, paddingTop: space.xs },

@@ -1,15 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 
 import { onToast, type Toast } from '@/services/toast';
-import { size } from '@/theme/metrics';
+import { size, space } from '@/theme/metrics';
 
 import { TopLayer } from './overlays';
 import { ToastCard } from './ToastCard';
 
 const LIFETIME_MS = 5000;
 const COMPACT = 'compact';
+const fade = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 let shown = 0;
 
@@ -24,13 +27,15 @@ function present(toast: Toast): void {
   );
 }
 
-/** Shows toasts at the top of the app. */
-export function Toasts(): ReactNode {
+/** Shows toasts at the top of the app, or just under the back button of a screen that has one. */
+export function Toasts({ clearBackButton }: { clearBackButton: boolean }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const offset = top + space.sm + (clearBackButton ? size.input : 0);
   useEffect(() => onToast(present), []);
   return (
     <TopLayer>
       <View style={styles.column}>
-        <Toaster position="top-center" />
+        <Toaster position="top-center" offset={offset} animation={fade} />
       </View>
     </TopLayer>
   );
@@ -42,6 +47,7 @@ export function CompactToasts({ style }: { style?: StyleProp<ViewStyle> }): Reac
     <View style={[styles.slot, style]}>
       <Toaster
         id={COMPACT}
+        animation={fade}
         position="top-center"
         fullWindowOverlay={false}
         positionerStyle={styles.flush}
