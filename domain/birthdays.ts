@@ -5,6 +5,8 @@ import { type Day, nextYearly } from './days';
 /** A day of the year, written MM-DD. */
 export type Birthday = string;
 
+/** A year that has every birthday. */
+export const LEAP_YEAR = 2000;
 const FEBRUARY = 1;
 
 /** 29 February is kept on the 28th in other years. */

@@ -2,7 +2,7 @@ export const events = {
   heading: 'Events',
   add: 'New event',
   upcoming: 'Upcoming',
-  shared: 'Shared with me',
+  joined: 'Shared with me',
   past: 'Past',
   findIdeas: 'Find ideas',
   planNextYear: 'Plan next year',
@@ -25,10 +25,7 @@ export const events = {
     message: 'Create an event to get ideas that fit the person and your budget.',
     action: 'Create an event',
   },
-  hint: {
-    when: '{{countdown}}, and nothing is planned',
-    dismiss: 'Dismiss this hint',
-  },
+  dismissHint: 'Dismiss this hint',
   editor: {
     edit: 'Edit event',
     occasion: 'Occasion',
@@ -47,7 +44,7 @@ export const events = {
   relations: {
     heading: 'People',
     add: 'Add someone',
-    edit: 'Edit {{name}}',
+    delete: 'Delete this person',
     name: 'Name',
     relationship: 'Relationship',
     grandparents: 'Grandparents count as parents.',

@@ -50,7 +50,6 @@ export const occasions = {
   plan: {
     action: 'Plan it',
     pickDate: 'You choose the date next',
-    done: '“{{title}}” is planned',
     ideas: 'A few ideas',
     noIdeas: 'No ideas in the usual budget yet.',
   },

@@ -4,7 +4,7 @@ export const events: typeof english = {
   heading: 'Événements',
   add: 'Nouvel événement',
   upcoming: 'À venir',
-  shared: 'Partagés avec moi',
+  joined: 'Partagés avec moi',
   past: 'Passés',
   findIdeas: 'Trouver des idées',
   planNextYear: 'Planifier l’an prochain',
@@ -27,10 +27,7 @@ export const events: typeof english = {
     message: 'Créez un événement pour recevoir des idées adaptées à la personne et à votre budget.',
     action: 'Créer un événement',
   },
-  hint: {
-    when: '{{countdown}}, et rien n’est prévu',
-    dismiss: 'Masquer cette suggestion',
-  },
+  dismissHint: 'Masquer ce rappel',
   editor: {
     edit: 'Modifier l’événement',
     occasion: 'Occasion',
@@ -49,7 +46,7 @@ export const events: typeof english = {
   relations: {
     heading: 'Proches',
     add: 'Ajouter un proche',
-    edit: 'Modifier {{name}}',
+    delete: 'Supprimer ce proche',
     name: 'Prénom',
     relationship: 'Relation',
     grandparents: 'Les grands-parents comptent comme parents.',

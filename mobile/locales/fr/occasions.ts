@@ -52,7 +52,6 @@ export const occasions: typeof english = {
   plan: {
     action: 'Planifier',
     pickDate: 'Vous choisirez ensuite la date',
-    done: '« {{title}} » est planifié',
     ideas: 'Quelques idées',
     noIdeas: 'Pas encore d’idées dans le budget habituel.',
   },

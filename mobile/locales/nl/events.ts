@@ -4,7 +4,7 @@ export const events: typeof english = {
   heading: 'Feesten',
   add: 'Nieuw feest',
   upcoming: 'Binnenkort',
-  shared: 'Met mij gedeeld',
+  joined: 'Met mij gedeeld',
   past: 'Voorbij',
   findIdeas: 'Zoek ideeën',
   planNextYear: 'Plan volgend jaar',
@@ -27,10 +27,7 @@ export const events: typeof english = {
     message: 'Maak een feest aan en krijg ideeën die passen bij de persoon en je budget.',
     action: 'Feest aanmaken',
   },
-  hint: {
-    when: '{{countdown}}, en nog niets gepland',
-    dismiss: 'Deze tip verbergen',
-  },
+  dismissHint: 'Deze tip verbergen',
   editor: {
     edit: 'Feest bewerken',
     occasion: 'Gelegenheid',
@@ -49,7 +46,7 @@ export const events: typeof english = {
   relations: {
     heading: 'Mensen',
     add: 'Iemand toevoegen',
-    edit: '{{name}} bewerken',
+    delete: 'Deze persoon verwijderen',
     name: 'Naam',
     relationship: 'Relatie',
     grandparents: 'Grootouders tellen als ouder.',

@@ -52,7 +52,6 @@ export const occasions: typeof english = {
   plan: {
     action: 'Plan het',
     pickDate: 'De datum kies je hierna',
-    done: '‘{{title}}’ is gepland',
     ideas: 'Enkele ideeën',
     noIdeas: 'Nog geen ideeën binnen het gewone budget.',
   },
