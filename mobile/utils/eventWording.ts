@@ -23,7 +23,9 @@ export function proposedTitle(
   const { name } = person;
   const startsWithVowel = /^([aeiou]|y[^aeiou])/.test(foldText(name));
   const owner = t(startsWithVowel ? 'occasions.owner_vowel' : 'occasions.owner', { name });
-  const title = t([`occasions.title_${occasion}`, 'occasions.title'] as ['occasions.title'], {
+  // A `title_<occasion>` translation, where there is one, takes the place of the general pattern.
+  const title = t('occasions.title', {
+    context: occasion,
     occasion: occasionName,
     name,
     owner,
