@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { millisecondsInDay as DAY, millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { logins, rateLimits, resetCodes, users } from '../db/schema/accounts';
-import { buildApp } from '../http/app';
 import { Client } from '../testing/client';
 import { useTestServer } from '../testing/server';
 import { PASSWORD } from '../testing/test-server';
@@ -159,9 +158,8 @@ describe('a new password', () => {
 describe('rate limits', () => {
   /** Requests go in turn to two apps that share only the database. */
   async function twoProcesses(rateLimitScale: number) {
-    const context = { ...server.context, settings: { ...server.context.settings, rateLimitScale } };
-    const apps = [await buildApp(context), await buildApp(context)] as const;
-    onTestFinished(async () => void (await Promise.all(apps.map((app) => app.close()))));
+    const start = () => server.startPeer({ rateLimitScale });
+    const apps = [await start(), await start()] as const;
     let turn = 0;
     return (address: string, token?: string) =>
       new Client(apps[turn++ % 2 ? 0 : 1], token, address);
@@ -208,6 +206,18 @@ describe('rate limits', () => {
     expect(await register('192.0.2.21')).toBe('ok');
     expect(await register('192.0.2.21')).toBe('rate_limited');
     expect(await register('192.0.2.22')).toBe('ok');
+  });
+
+  test('look-ups of unknown links are limited per address, and good links still open', async () => {
+    const from = await twoProcesses(0.05);
+    const user = await server.newUser();
+    const token = await user.share(null);
+    const call = (method: 'GET' | 'POST', url: string) =>
+      from('192.0.2.31', user.token).outcome(method, url);
+    expect(await call('GET', '/invites/unknown')).toBe('invite_invalid');
+    expect(await call('POST', '/invites/unknown/join')).toBe('invite_invalid');
+    expect(await call('POST', '/invites/unknown/join')).toBe('rate_limited');
+    expect(await call('GET', `/invites/${token}`)).toBe('ok');
   });
 });
 

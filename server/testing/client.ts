@@ -4,8 +4,11 @@ import type { InjectOptions } from 'fastify';
 
 import type { User } from '@gift-discovery/domain/api/accounts';
 import type { EventInput, GiftEvent } from '@gift-discovery/domain/api/events';
+import type { Link } from '@gift-discovery/domain/api/invites';
 import type { Reaction, ReactionInput } from '@gift-discovery/domain/api/reactions';
 import type { Relation, RelationInput } from '@gift-discovery/domain/api/relations';
+import type { Reservation } from '@gift-discovery/domain/api/reservations';
+import type { Suggestion, SuggestionInput } from '@gift-discovery/domain/api/suggestions';
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
 
 import type { App } from '../http/route-types';
@@ -58,6 +61,11 @@ export class Client {
     return answer.status < 400 ? 'ok' : answer.body.code;
   }
 
+  /** The ids of the products that a list holds. */
+  async productIds(url: string): Promise<string[]> {
+    return (await this.list(url)).map((item) => item.product.id);
+  }
+
   /** The first page's items. */
   async list(url: string): Promise<Json[]> {
     return (await this.ok('GET', url)).items;
@@ -90,6 +98,25 @@ export class TestUser extends Client {
     const budget = { budgetMinCents: 3000, budgetMaxCents: 6000 };
     const event = { title: 'Birthday', occasion: 'birthday', date: '2099-06-15', ...budget };
     return this.ok('POST', '/events', { ...event, ...fields });
+  }
+
+  suggest(
+    token: string,
+    productId: string,
+    fields: Partial<SuggestionInput> = {},
+  ): Promise<Suggestion> {
+    return this.ok('POST', '/suggestions', { token, productId, ...fields });
+  }
+
+  reserve(token: string, productId: string, bought?: boolean): Promise<Reservation> {
+    return this.ok('PUT', '/reservations', { token, productId, bought });
+  }
+
+  /** Removes the member of that name from one of this user's links. */
+  async removeMember(token: string, name: string): Promise<void> {
+    const link: Link = (await this.list('/invites')).find((own) => own.token === token);
+    const member = link.members.find((joined) => joined.name === name);
+    await this.ok('DELETE', `/invites/${token}/members/${member?.id}`);
   }
 
   /** Shares the event, or else the wishlist, has the friends join, and gives the link's token. */
