@@ -8,6 +8,7 @@ import { ProductPicture } from '@/components/products/ProductPicture';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 
@@ -17,6 +18,8 @@ import { likedByText } from './cardWording';
 export function CardFace({ card }: { card: Card }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cramped = useIsCramped();
+  const small = cramped ? 'caption' : 'label';
   const [firstFan] = card.likedBy;
   return (
     <CardFrame>
@@ -32,35 +35,36 @@ export function CardFace({ card }: { card: Card }): ReactNode {
           </View>
         )}
       </View>
-      <View style={styles.words}>
-        <Text variant="heading" numberOfLines={2}>
+      <View style={[styles.words, cramped && styles.tight]}>
+        <Text variant={cramped ? 'subheading' : 'heading'} numberOfLines={2}>
           {card.title}
         </Text>
         <View style={styles.line}>
-          <Text variant="label" color="faint" numberOfLines={2} style={styles.filling}>
-            <Text variant="label" weight="medium" color="supporting">
+          <Text variant={small} color="faint" numberOfLines={2} style={styles.filling}>
+            <Text variant={small} weight="medium" color="supporting">
               {card.brand}
             </Text>
             {card.brand ? ` · ${card.retailerName}` : card.retailerName}
           </Text>
-          <Price cents={card.priceCents} large />
+          <Price cents={card.priceCents} large={!cramped} />
         </View>
-        {card.reason && <ReasonLine reason={card.reason} />}
+        {card.reason && <ReasonLine reason={card.reason} cramped={cramped} />}
       </View>
     </CardFrame>
   );
 }
 
-function ReasonLine({ reason }: { reason: Reason }): ReactNode {
+function ReasonLine({ reason, cramped }: { reason: Reason; cramped: boolean }): ReactNode {
+  const variant = cramped ? 'caption' : 'label';
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.line, styles.reason]}>
+    <View style={[styles.line, !cramped && styles.reason]}>
       <Icon name="sparkles" size={16} color="amber" />
-      <Text variant="label" color="supporting" numberOfLines={1} style={styles.filling}>
+      <Text variant={variant} color="supporting" numberOfLines={1} style={styles.filling}>
         {t(`deck.card.${reason.kind}`)}
         {reason.kind === 'similar' && (
-          <Text variant="label" weight="bold">{` ${reason.title}`}</Text>
+          <Text variant={variant} weight="bold">{` ${reason.title}`}</Text>
         )}
       </Text>
     </View>
@@ -84,6 +88,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   words: { gap: space.xxs, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: 6 },
+  tight: { gap: 0, paddingHorizontal: space.xs, paddingTop: 6, paddingBottom: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   reason: { marginTop: 6, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
   filling: { flex: 1 },

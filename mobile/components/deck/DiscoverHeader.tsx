@@ -8,6 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCountdown } from '@/hooks/useCountdown';
 import type { DeckContext } from '@/hooks/useDeckContext';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { modeToggled } from '@/store/deck/deckPrefsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/slices/session';
@@ -54,6 +55,8 @@ function EventTitle({ context, onChooseEvent }: DiscoverHeaderProps): ReactNode 
   const { t } = useTranslation();
   const countdown = useCountdown();
   const event = context.kind === 'event' ? context.event : undefined;
+  const cramped = useIsCramped();
+  const small = cramped ? 'caption' : 'label';
   const title = event?.title ?? t('deck.header.noEvent');
   return (
     <Tappable
@@ -61,15 +64,20 @@ function EventTitle({ context, onChooseEvent }: DiscoverHeaderProps): ReactNode 
       onPress={onChooseEvent}
       style={styles.titles}
     >
-      <Text variant="label" color="supporting">
+      <Text variant={small} color="supporting">
         {t('deck.header.event')}
         {event && ' · '}
-        <Text variant="label" weight="bold" color="brand">
+        <Text variant={small} weight="bold" color="brand">
           {event && countdown(event.date)}
         </Text>
       </Text>
       <View style={styles.choice}>
-        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          variant={cramped ? 'heading' : 'title'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         <Icon name="chevron-down" size={18} color="faint" />

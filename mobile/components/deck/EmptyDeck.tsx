@@ -8,11 +8,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { EventContext, SelfContext } from '@/hooks/useDeckContext';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { errorText } from '@/locales/errorText';
 import { showToast } from '@/services/toast';
 import { relationshipApplied, selfFiltersApplied } from '@/store/deck/deckPrefsSlice';
 import { showPassedAgain } from '@/store/deck/thunks';
 import { useAppDispatch } from '@/store/hooks';
+import { space } from '@/theme/metrics';
 import { widerBudget } from '@/utils/widerBudget';
 
 interface EmptyDeckProps {
@@ -24,6 +26,7 @@ interface EmptyDeckProps {
 export function EmptyDeck({ context, onOpenFilters }: EmptyDeckProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const cramped = useIsCramped();
   const widen = useWidening(context);
   const { occasion, relationship } = context;
 
@@ -42,7 +45,7 @@ export function EmptyDeck({ context, onOpenFilters }: EmptyDeckProps): ReactNode
           occasion: t(`occasions.names.${occasion}`),
           relationship: t(`common.relationships.${relationship}`),
         })}
-        message={t('deck.empty.mismatchHint')}
+        message={cramped ? undefined : t('deck.empty.mismatchHint')}
         action={{
           label: t(`deck.empty.${context.kind === 'self' ? 'anyOccasion' : 'anyRelationship'}`),
           onPress: dropMismatch,
@@ -56,7 +59,7 @@ export function EmptyDeck({ context, onOpenFilters }: EmptyDeckProps): ReactNode
     <EmptyState
       icon="albums-outline"
       title={t('deck.empty.title')}
-      message={t('deck.empty.hint')}
+      message={cramped ? undefined : t('deck.empty.hint')}
       action={
         widen
           ? { label: t('deck.empty.widen'), onPress: widen }
@@ -107,4 +110,4 @@ function ShowPassedButton({ eventId }: { eventId: string | null }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fill: { flexGrow: 1, paddingVertical: space.md } });

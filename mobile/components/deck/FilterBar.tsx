@@ -15,7 +15,7 @@ interface FilterBarProps {
   onOpenFilters: () => void;
 }
 
-const narrowestForBudgetAndToast = 380;
+const narrowestForLongChip = 360;
 /** Its five seconds, and its fade. */
 const toastGoneAfterMs = 5400;
 
@@ -34,17 +34,19 @@ export function FilterBar({ context, onOpenFilters }: FilterBarProps): ReactNode
       ? t('deck.filters.anyRelationship')
       : t(`common.relationships.${relationship}`);
   const summary = `${context.kind === 'self' ? what : who} · ${budget}`;
+  const narrow = width / fontScale < narrowestForLongChip;
+  const budgetAlone = sharing || (narrow && occasion === null);
   const label = t('deck.filters.open', { summary });
 
   return (
     <View style={styles.bar}>
-      {sharing && width / fontScale < narrowestForBudgetAndToast ? (
+      {sharing && narrow ? (
         <IconButton icon="options-outline" color="brand" label={label} onPress={onOpenFilters} />
       ) : (
         <Chip
           icon="options-outline"
           trailingIcon={sharing ? undefined : 'chevron-down'}
-          label={sharing ? budget : summary}
+          label={budgetAlone ? budget : summary}
           accessibilityLabel={label}
           onPress={onOpenFilters}
         />

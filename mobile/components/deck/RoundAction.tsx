@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { radius, space } from '@/theme/metrics';
 import { tones, type Tone } from '@/theme/palettes';
 import { useTheme } from '@/theme/useTheme';
@@ -15,16 +16,18 @@ interface RoundActionProps extends TappableProps {
   minor?: boolean;
 }
 
-const diameters = { reaction: 60, minor: 48 };
+const roomy = { reaction: 60, minor: 48 };
+const cramped = { reaction: 48, minor: 44 };
 
 /** A round button with its name underneath. Its children lie behind the disc. */
 export function RoundAction({ icon, tone, minor, children, ...rest }: RoundActionProps): ReactNode {
   const { colors } = useTheme();
   const { ink, fill } = tones[tone];
+  const diameters = useIsCramped() ? cramped : roomy;
   const diameter = minor ? diameters.minor : diameters.reaction;
   return (
     <Tappable {...rest} style={styles.action}>
-      <View style={styles.seat}>
+      <View style={{ height: diameters.reaction, justifyContent: 'center' }}>
         {children}
         <View
           style={[
@@ -45,6 +48,5 @@ export function RoundAction({ icon, tone, minor, children, ...rest }: RoundActio
 
 const styles = StyleSheet.create({
   action: { alignItems: 'center', gap: space.xs },
-  seat: { height: diameters.reaction, justifyContent: 'center' },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });
