@@ -30,6 +30,7 @@ export type Offer = { itemId: string; groupId: string | null } & Omit<
 
 const LONGEST_LINE = 200;
 const LONGEST_DESCRIPTION = 2000;
+const UNDECODABLE = '\uFFFD';
 
 const readCountries = listReader(countries, 'country');
 const readOccasions = listReader(occasions, 'occasion');
@@ -68,6 +69,7 @@ export function readOffer(row: FeedRow, scope: Scope, tag: Tagger, now: Date): O
   if (readFlag(cells.active, '"active"') === false) throw new Skip('not for sale');
   const title = plainLine(cells.title, LONGEST_LINE);
   if (!title) throw new Skip('no title');
+  if (title.includes(UNDECODABLE)) throw new Skip('the title is garbled: try --encoding', title);
 
   const description = plainText(cells.description, LONGEST_DESCRIPTION);
   const category = plainLine(cells.category, LONGEST_LINE);
@@ -81,6 +83,8 @@ export function readOffer(row: FeedRow, scope: Scope, tag: Tagger, now: Date): O
     ageGroup: cells.age_group,
     priceCents,
   });
+  const adultsOnly = readFlag(cells.adult, '"adult"') || tags.adultsOnly;
+  const suited = tags.relationships.filter((name) => !adultsOnly || name !== 'child');
   const isDemo = scope.source === 'demo';
   return {
     itemId: readId(cells.id),
@@ -96,7 +100,7 @@ export function readOffer(row: FeedRow, scope: Scope, tag: Tagger, now: Date): O
     priceCents,
     ...readSeller(cells, scope),
     occasions: readOccasions(cells.occasions) ?? tags.occasions,
-    relationships: readRelationships(cells.relationships) ?? tags.relationships,
-    adultsOnly: readFlag(cells.adult, '"adult"') || tags.adultsOnly,
+    relationships: readRelationships(cells.relationships) ?? suited,
+    adultsOnly,
   };
 }

@@ -24,7 +24,8 @@ const stripMarkup = compile({
 
 /** Text without markup, entities, control characters or blank lines. */
 export function plainText(cell: string | undefined, longest: number): string {
-  let text = cell?.slice(0, LONGEST_MARKUP) ?? '';
+  if (!cell) return '';
+  let text = cell.slice(0, LONGEST_MARKUP);
   for (let layer = 0; layer < LAYERS_OF_ESCAPING && MARKUP.test(text); layer++) {
     text = stripMarkup(text);
   }

@@ -12,10 +12,14 @@ const EURO = /^(€|eur(os?)?)$/i;
 const OTHER_CURRENCY = /(?!€)\p{Sc}|(?<![a-z])(?!eur|ttc|btw)([a-z]{3}|kr)(?![a-z])/iu;
 /** Shop databases export "19.990000". Three decimals may be thousands, and stay unclear. */
 const PADDING = /(?<=[.,]\d\d)0{2,}(?!\d)/;
+const SIGN_AS_COMMA = /(?<=\d)\s?€\s?(?=\d\d$)/;
+const TAX_INCLUDED = /\s*(ttc|incl\.? btw)$/i;
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 
 function centsOf(text: string): number {
-  const cents = parseEuros(text.replace(PADDING, ''));
+  const cents = parseEuros(
+    text.replace(TAX_INCLUDED, '').replace(SIGN_AS_COMMA, ',').replace(PADDING, ''),
+  );
   if (cents !== undefined) return cents;
   throw OTHER_CURRENCY.test(text)
     ? new Skip('the price is not in euros', text)

@@ -48,19 +48,27 @@ export function phraseFinder<Label>(
     index.set(key, [...(index.get(key) ?? []), { label, words: words.map(wordTest) }]);
   }
 
+  function collect(
+    words: string[],
+    start: number,
+    phrases: Phrase<Label>[],
+    hits: Hit<Label>[],
+  ): void {
+    for (const { label, words: tests } of phrases) {
+      let end = start;
+      while (tests[end - start]?.(words[end] ?? '')) end++;
+      if (end - start === tests.length) hits.push({ label, start, end });
+    }
+  }
+
   return (text) => {
     const words = foldText(text).match(WORD) ?? [];
     const hits: Hit<Label>[] = [];
-    const tryAt = (start: number, phrases: Phrase<Label>[] | undefined): void => {
-      for (const { label, words: tests } of phrases ?? []) {
-        if (tests.every((test, offset) => test(words[start + offset] ?? ''))) {
-          hits.push({ label, start, end: start + tests.length });
-        }
-      }
-    };
     words.forEach((word, start) => {
-      tryAt(start, byStart.get(word.slice(0, KEY_LENGTH)));
-      tryAt(start, byEnd.get(word.slice(-KEY_LENGTH)));
+      const begun = byStart.get(word.slice(0, KEY_LENGTH));
+      if (begun) collect(words, start, begun, hits);
+      const ended = byEnd.get(word.slice(-KEY_LENGTH));
+      if (ended) collect(words, start, ended, hits);
     });
     return hits;
   };

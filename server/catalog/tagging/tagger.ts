@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { occasions, type Occasion } from '@gift-discovery/domain/occasions';
 import { relationships, type Relationship } from '@gift-discovery/domain/vocabulary';
 
@@ -47,9 +49,24 @@ function clueFinder(rules: Rule[], wanted: (rule: Rule) => string[]): (text: str
 }
 
 /** Any rule that says "only these" overrules those that merely add. */
-function choose<Name>(vocabulary: readonly Name[], only: Name[][], added: Name[][]): Name[] {
-  const lists = only.some((names) => names.length > 0) ? only : added;
-  return vocabulary.filter((name) => lists.some((names) => names.includes(name)));
+function choose<Name>(vocabulary: readonly Name[], only: Name[], added: Name[]): Name[] {
+  return vocabulary.filter((name) => (only.length > 0 ? only : added).includes(name));
+}
+
+function tagsOf(rules: Rule[]): Tags {
+  return {
+    occasions: choose(
+      occasions,
+      rules.flatMap((rule) => rule.onlyOccasions),
+      rules.flatMap((rule) => rule.occasions),
+    ),
+    relationships: choose(
+      relationships,
+      rules.flatMap((rule) => rule.onlyRelationships),
+      rules.flatMap((rule) => rule.relationships),
+    ),
+    adultsOnly: rules.some((rule) => rule.adultsOnly),
+  };
 }
 
 export function hasClues({ words, mentions, categories, ageGroups }: Rule): boolean {
@@ -61,28 +78,28 @@ export function createTagger(rules: Rule[]): Tagger {
   const mentionedIn = clueFinder(rules, (rule) => rule.mentions);
   const unconditional = rules.filter((rule) => !hasClues(rule));
   const classifying = rules.filter((rule) => rule.categories.length + rule.ageGroups.length > 0);
+  // A million products meet few combinations of rules.
+  const combined = new LRUCache<string, Tags, Rule[]>({
+    max: 10_000,
+    memoMethod: (_key, _stale, { context }) => tagsOf(context),
+  });
 
   return (gift) => {
     const ageGroup = gift.ageGroup?.toLowerCase() ?? '';
+    const categories = gift.categories.map((category) => category.toLowerCase());
     const euros = gift.priceCents / 100;
-    const candidates = new Set([
-      ...unconditional,
-      ...[...gift.titles, ...gift.categories].flatMap(namedIn),
-      ...gift.descriptions.flatMap(mentionedIn),
-      ...classifying.filter(
-        (rule) =>
-          rule.ageGroups.includes(ageGroup) ||
-          gift.categories.some((category) => rule.categories.includes(category.toLowerCase())),
-      ),
-    ]);
-    const applied = [...candidates].filter(
-      (rule) => rule.minEuros <= euros && euros <= rule.maxEuros,
-    );
-    const all = <Key extends keyof Rule>(key: Key): Rule[Key][] => applied.map((rule) => rule[key]);
-    return {
-      occasions: choose(occasions, all('onlyOccasions'), all('occasions')),
-      relationships: choose(relationships, all('onlyRelationships'), all('relationships')),
-      adultsOnly: all('adultsOnly').includes(true),
-    };
+    const applied = unconditional
+      .concat(
+        ...gift.titles.map(namedIn),
+        ...categories.map(namedIn),
+        ...gift.descriptions.map(mentionedIn),
+        classifying.filter(
+          (rule) =>
+            rule.ageGroups.includes(ageGroup) ||
+            categories.some((category) => rule.categories.includes(category)),
+        ),
+      )
+      .filter((rule) => rule.minEuros <= euros && euros <= rule.maxEuros);
+    return combined.memo(applied.map((rule) => rules.indexOf(rule)).join(), { context: applied });
   };
 }
