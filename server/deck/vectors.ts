@@ -1,4 +1,5 @@
-type Vector = Float32Array | Float64Array | number[];
+/** Always a plain array: these loops run at half speed once they have met several kinds. */
+export type Vector = number[];
 
 /** Over the length of `one`. */
 export function dot(one: Vector, other: Vector): number {

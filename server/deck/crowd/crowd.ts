@@ -1,6 +1,7 @@
 import type { Pace } from '../pace';
 import { tuning } from '../ranking/tuning';
 import type { Slot } from '../slots';
+import type { Vector } from '../vectors';
 import { mainDirections } from './directions';
 
 /** What one person liked for one recipient. */
@@ -10,7 +11,7 @@ export interface Standing {
   /** The chance that someone of unknown taste likes the product. */
   likeRate: number;
   /** Products that are liked together point the same way. Empty when nothing is known. */
-  embedding: Float32Array;
+  embedding: Vector;
   isPopular: boolean;
 }
 
@@ -31,10 +32,8 @@ function standingOf(likes: number, passes: number, tastes: number): Standing {
   // A product that is often shown gathers likes for that alone; its passes correct for it.
   const approval = (likes + BENEFIT_OF_DOUBT) / (likes + passes + BENEFIT_OF_DOUBT);
   const share = (likes + tuning.priorLikes) / (tastes + tuning.priorTastes);
-  return { likeRate: approval * share, embedding: noEmbedding, isPopular: false };
+  return { likeRate: approval * share, embedding: [], isPopular: false };
 }
-
-const noEmbedding = new Float32Array(0);
 
 export function emptyCrowd(): Crowd {
   return { standings: new Map(), unknown: standingOf(0, 0, 0), bestFirst: [] };
@@ -61,7 +60,7 @@ export async function learnCrowd(
   await pace(tastes, (row) =>
     rows.push((baskets[row] ?? []).flatMap((slot) => columns.get(slot) ?? [])),
   );
-  const columnMeans = Float64Array.from(mostLiked, (slot) => likesOf(slot) / tastes);
+  const columnMeans = mostLiked.map((slot) => likesOf(slot) / tastes);
   const directions = await mainDirections({ rows, columnMeans }, tuning.dimensions, pace);
   const trust = 1 / Math.sqrt(tastes + tuning.tastesForHalfTrust);
 
@@ -71,7 +70,7 @@ export async function learnCrowd(
     const slot = mostLiked[column] ?? 0;
     standings.set(slot, {
       likeRate: standingOf(likesOf(slot), passes.get(slot) ?? 0, tastes).likeRate,
-      embedding: Float32Array.from(directions, (direction) => trust * (direction[column] ?? 0)),
+      embedding: directions.map((direction) => trust * (direction[column] ?? 0)),
       isPopular: likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topShare * likes.size,
     });
   });

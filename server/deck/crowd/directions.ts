@@ -1,5 +1,5 @@
 import type { Pace } from '../pace';
-import { addScaled, dot, scatter } from '../vectors';
+import { addScaled, dot, scatter, type Vector } from '../vectors';
 
 const ROUNDS = 4;
 const NEGLIGIBLE = 1e-6;
@@ -7,12 +7,12 @@ const NEGLIGIBLE = 1e-6;
 /** A table of ones and zeros: each row lists the columns that hold a one. */
 export interface LikeTable {
   rows: number[][];
-  columnMeans: Float64Array;
+  columnMeans: Vector;
 }
 
 /** The centred table, transposed, times a value per row. */
-function perColumn({ rows, columnMeans }: LikeTable, byRow: Float64Array): Float64Array {
-  const byColumn = new Float64Array(columnMeans.length);
+function perColumn({ rows, columnMeans }: LikeTable, byRow: Vector): Vector {
+  const byColumn = columnMeans.map(() => 0);
   let total = 0;
   rows.forEach((columns, row) => {
     const value = byRow[row] ?? 0;
@@ -24,9 +24,9 @@ function perColumn({ rows, columnMeans }: LikeTable, byRow: Float64Array): Float
 }
 
 /** The centred table times a value per column. */
-function perRow({ rows, columnMeans }: LikeTable, byColumn: Float64Array): Float64Array {
+function perRow({ rows, columnMeans }: LikeTable, byColumn: Vector): Vector {
   const centre = dot(columnMeans, byColumn);
-  return Float64Array.from(rows, (columns) => {
+  return rows.map((columns) => {
     let sum = -centre;
     for (const column of columns) sum += byColumn[column] ?? 0;
     return sum;
@@ -42,16 +42,16 @@ export async function mainDirections(
   table: LikeTable,
   count: number,
   pace: Pace,
-): Promise<Float64Array[]> {
+): Promise<Vector[]> {
   let seed = 0;
-  const directions: Float64Array[] = [];
+  const directions: Vector[] = [];
   await pace(count, () => directions.push(table.columnMeans.map(() => scatter(++seed) - 0.5)));
 
   for (let round = 0; round < ROUNDS; round++) {
     const previous = directions.splice(0);
-    const basis: Float64Array[] = [];
+    const basis: Vector[] = [];
     await pace(previous.length, (position) => {
-      const byRow = perRow(table, previous[position] as Float64Array);
+      const byRow = perRow(table, previous[position] as Vector);
       for (const earlier of basis) addScaled(byRow, earlier, -dot(earlier, byRow));
       const length = Math.sqrt(dot(byRow, byRow));
       if (length < NEGLIGIBLE) return;

@@ -44,3 +44,7 @@ export function likingsOf(evidence: Evidence): Map<Slot, number> {
 export function ownLikesOf({ superLiked, saved, liked, likedEarlier }: Evidence): Slot[] {
   return [...superLiked, ...saved, ...liked, ...likedEarlier];
 }
+
+export function noEvidence(): Evidence {
+  return { superLiked: [], saved: [], liked: [], passed: [], likedEarlier: [], likedByGroup: [] };
+}

@@ -2,7 +2,7 @@ import type { Crowd, Standing } from '../crowd/crowd';
 import type { CatalogIndex } from '../index/catalog-index';
 import type { Term } from '../index/content';
 import type { Slot } from '../slots';
-import { addScaled, dot } from '../vectors';
+import { addScaled, dot, type Vector } from '../vectors';
 import { tuning } from './tuning';
 
 /** All that the ranker knows before it looks at one recipient. */
@@ -32,7 +32,7 @@ export function traitsOf({ index, crowd }: Knowledge, slot: Slot): Traits {
   };
 }
 
-function likedTogether(one: Float32Array, other: Float32Array): number {
+function likedTogether(one: Vector, other: Vector): number {
   return one.length > 0 && other.length > 0 ? dot(one, other) : 0;
 }
 
@@ -49,7 +49,7 @@ export function covariance({ index }: Knowledge, one: Traits, other: Traits): nu
 export class Blend {
   readonly terms = new Map<Term, number>();
   private readonly priceBands = new Map<number, number>();
-  private readonly embedding = new Float32Array(tuning.dimensions);
+  private readonly embedding = Array.from({ length: tuning.dimensions }, () => 0);
   private eagerness = 0;
 
   constructor(private readonly knowledge: Knowledge) {}

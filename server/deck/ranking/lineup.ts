@@ -3,66 +3,58 @@ import type { Estimate, Taste } from './taste';
 import { tuning } from './tuning';
 import type { Rule } from './variety';
 
-interface Candidate {
+export interface Candidate {
   product: Traits;
+  /** Rough until the candidate has been a finalist. */
   score: number;
   estimate?: Estimate;
 }
 
-/**
- * The candidates, best first. An exact score is dear and further answers mostly lower it, so only
- * the candidate in front is brought up to date, until one stays there.
- */
+/** The candidates for a page. An exact score is dear, so only a card's few finalists get one. */
 export class Lineup {
-  private readonly candidates: Candidate[];
-
-  /** `roughScore` should not be below the exact one. */
   constructor(
     private readonly taste: Taste,
-    products: Traits[],
-    roughScore: (product: Traits) => number,
-  ) {
-    this.candidates = products
-      .map((product) => ({ product, score: roughScore(product), estimate: undefined }))
-      .sort((one, other) => other.score - one.score);
+    private readonly candidates: Candidate[],
+  ) {}
+
+  /** Weighs the finalists against every answer so far, then counts the winner as passed. */
+  takeWithCare(rules: Rule[]): Traits | undefined {
+    const finalists = this.leaders(rules, tuning.finalists);
+    for (const finalist of finalists) {
+      finalist.estimate = this.taste.update(
+        finalist.estimate ?? this.taste.guess(finalist.product),
+      );
+      const { mean, variance } = finalist.estimate;
+      finalist.score = mean + tuning.curiosity * Math.sqrt(variance);
+    }
+    const [winner] = finalists.sort((one, other) => other.score - one.score);
+    if (winner?.estimate) this.taste.learn(winner.estimate, 0);
+    return this.take(winner);
   }
 
-  takeBest(rules: Rule[]): Estimate | undefined {
+  takeQuickly(rules: Rule[]): Traits | undefined {
+    return this.take(this.leaders(rules, 1)[0]);
+  }
+
+  private take(candidate: Candidate | undefined): Traits | undefined {
+    if (candidate) candidate.score = -Infinity;
+    return candidate?.product;
+  }
+
+  /** The best `count` under the first rule that any candidate meets. */
+  private leaders(rules: Rule[], count: number): Candidate[] {
+    const leaders: Candidate[] = [];
     for (const rule of rules) {
-      const best = this.takeBestThat(rule);
-      if (best) return best;
-    }
-    return undefined;
-  }
-
-  private takeBestThat(rule: Rule): Estimate | undefined {
-    for (let place = 0; place < this.candidates.length;) {
-      const candidate = this.candidates[place] as Candidate;
-      if (!rule(candidate.product.slot)) {
-        place++;
-        continue;
+      let toBeat = -Infinity;
+      for (const candidate of this.candidates) {
+        if (candidate.score <= toBeat || !rule(candidate.product.slot)) continue;
+        const place = leaders.findLastIndex(({ score }) => score >= candidate.score) + 1;
+        leaders.splice(place, 0, candidate);
+        if (leaders.length > count) leaders.pop();
+        toBeat = leaders[count - 1]?.score ?? -Infinity;
       }
-      const estimate = (candidate.estimate ??= this.taste.guess(candidate.product));
-      if (this.taste.isCurrent(estimate)) {
-        this.candidates.splice(place, 1);
-        return estimate;
-      }
-      this.taste.update(estimate);
-      candidate.score = scoreOf(estimate.mean, estimate.variance);
-      this.sink(candidate, place);
+      if (leaders.length > 0) break;
     }
-    return undefined;
+    return leaders;
   }
-
-  private sink(candidate: Candidate, from: number): void {
-    let place = from;
-    for (let next; (next = this.candidates[place + 1]) && next.score > candidate.score; place++) {
-      this.candidates[place] = next;
-    }
-    this.candidates[place] = candidate;
-  }
-}
-
-export function scoreOf(mean: number, variance: number): number {
-  return mean + tuning.curiosity * Math.sqrt(Math.max(0, variance));
 }

@@ -3,8 +3,8 @@ import type { Slot } from '../slots';
 import { scatter } from '../vectors';
 import { leadingTerms, takeWithTerms } from './candidates';
 import { likingsOf, ownLikesOf, type Evidence } from './evidence';
-import { covariance, traitsOf, type Knowledge, type Traits } from './likeness';
-import { Lineup, scoreOf } from './lineup';
+import { traitsOf, type Knowledge, type Traits } from './likeness';
+import { Lineup } from './lineup';
 import { whyDealt, type Why } from './reasons';
 import { Taste } from './taste';
 import { themesOf } from './themes';
@@ -28,6 +28,7 @@ export interface RankedPage {
 }
 
 const CARDS_AHEAD_COUNTED = 5;
+const TIE_BREAK = 1e-7;
 
 export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage {
   const { index, crowd } = knowledge;
@@ -53,30 +54,30 @@ export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage
     ...matches.takeAmong(crowd.bestFirst, tuning.popularCandidates),
     ...takeWithTerms(index.content, matches, [...themes, ...leadingTerms(blend.terms)], shift),
     ...matches.takeSpread(tuning.spreadCandidates, shift),
-  ].sort((one, other) => scatter(seed + one) - scatter(seed + other));
+  ].map((slot) => {
+    const product = traits(slot);
+    const mean = product.likeRate + blend.covarianceWith(product);
+    const tieBreak = TIE_BREAK * scatter(seed + slot);
+    return { product, score: mean + tuning.roughCuriosity * product.spread + tieBreak };
+  });
 
-  const lineup = new Lineup(taste, candidates.map(traits), (product) =>
-    scoreOf(
-      product.likeRate + blend.covarianceWith(product),
-      covariance(knowledge, product, product),
-    ),
-  );
+  const lineup = new Lineup(taste, candidates);
   const leanings = { liked, themes, likedByGroup: new Set(likedByGroup) };
   const variety = new Variety(index.content, leanings, ahead);
   const ownLikes = ownLikesOf(evidence).map(traits);
 
   const cards: RankedPage['cards'] = [];
   while (cards.length < limit) {
-    const estimate = lineup.takeBest(variety.rulesForNext());
-    if (!estimate) break;
-    const { product } = estimate;
+    const rules = variety.rulesForNext();
+    const product =
+      cards.length < tuning.carefulCards ? lineup.takeWithCare(rules) : lineup.takeQuickly(rules);
+    if (!product) break;
     const wasRaised = blend.covarianceWith(product) > 0;
     cards.push({
       slot: product.slot,
       why: whyDealt(knowledge, product, wasRaised ? ownLikes : []),
     });
     variety.add(product.slot);
-    taste.learn(estimate, 0);
   }
   return { cards, hasMore: candidates.length > cards.length };
 }

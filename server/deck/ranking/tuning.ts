@@ -20,6 +20,10 @@ export const tuning = {
   noisePerVariance: 0.5,
   /** The bonus for a card whose answer would teach much. */
   curiosity: 0.2,
+  roughCuriosity: 0.1,
+  /** The app asks again after five swipes at most, so only a page's first cards are worth care. */
+  carefulCards: 5,
+  finalists: 10,
   /** How many candidates come from each source. */
   popularCandidates: 600,
   leadingTerms: 12,
