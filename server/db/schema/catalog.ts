@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   check,
+  index,
   integer,
   jsonb,
   pgSequence,
@@ -49,7 +50,13 @@ export const products = pgTable(
     demo: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
   },
-  (product) => [check('products_price', sql`${product.priceCents} >= 0`)],
+  (product) => [
+    check('products_price', sql`${product.priceCents} >= 0`),
+    // Anyone may open a sample's page, which must not cost a scan of a real catalog.
+    index('products_demo_page')
+      .on(product.buyUrl)
+      .where(sql`${product.demo}`),
+  ],
 );
 
 /** One row, raised in the transaction of every catalog change, so that servers know to reload. */
