@@ -205,6 +205,7 @@ ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_event_id_events_id_fk" FOR
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "products_demo_page" ON "products" USING btree ("buy_url") WHERE "products"."demo";--> statement-breakpoint
 CREATE INDEX "event_people_relation_id_index" ON "event_people" USING btree ("relation_id");--> statement-breakpoint
 CREATE INDEX "events_user_id_index" ON "events" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "relations_user_id_index" ON "relations" USING btree ("user_id");--> statement-breakpoint
