@@ -14,7 +14,7 @@ export interface Gift {
   priceCents: number;
 }
 
-export interface Tags {
+interface Tags {
   occasions: Occasion[];
   relationships: Relationship[];
   adultsOnly: boolean;
