@@ -1,4 +1,35 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+import { firebaseFiles } from './firebaseFiles';
+
+const { PUBLIC_URL, APP_ID, APPLE_TEAM_ID, BUILD_NUMBER } = process.env;
+const appId = APP_ID || 'com.giftdiscovery.app';
+const build = Number(BUILD_NUMBER || 1);
+const server = PUBLIC_URL ? new URL(PUBLIC_URL) : undefined;
+/** Phones hand only https links to an app. */
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+
+const BRAND = '#C0392B';
+
+/** What Expo's template and our libraries ask for, and the app does not use. */
+const unusedPermissions = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
 
 const config: ExpoConfig = {
   name: 'Gift Discovery',
@@ -7,8 +38,60 @@ const config: ExpoConfig = {
   scheme: 'giftdiscovery',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: String(build),
+    appleTeamId: APPLE_TEAM_ID || undefined,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    googleServicesFile: firebaseFiles?.ios,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    versionCode: build,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-monochrome.png',
+      backgroundColor: BRAND,
+    },
+    // A backup would keep the user's lists for longer than a deletion allows.
+    allowBackup: false,
+    blockedPermissions: unusedPermissions,
+    googleServicesFile: firebaseFiles?.android,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/app/invite/' }],
+          },
+        ]
+      : undefined,
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#FDFAF6',
+        dark: { backgroundColor: '#0F0E11' },
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'fr', 'nl'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
+    ...(firebaseFiles ? firebasePlugins : []),
+  ],
+  extra: { apiAddress: server?.origin },
   experiments: { baseUrl: '/app', reactCompiler: true },
 };
 
-export default config;
+// Reminders are scheduled on the phone, so the push entitlement that their library adds goes unused.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});

@@ -1,23 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { FavoriteSheet } from '@/components/favorites/FavoriteSheet';
-import { EditProfile } from '@/screens/EditProfile';
-import { EventDetail } from '@/screens/EventDetail';
-import { EventEditor } from '@/screens/EventEditor';
-import { GiftsToBuy } from '@/screens/GiftsToBuy';
-import { Liked } from '@/screens/Liked';
-import { Occasions } from '@/screens/Occasions';
-import { Privacy } from '@/screens/Privacy';
-import { ProductDetail } from '@/screens/ProductDetail';
 import { ProfileSetup } from '@/screens/ProfileSetup';
-import { Relations } from '@/screens/Relations';
-import { SharedList } from '@/screens/SharedList';
-import { SharedWithMe } from '@/screens/SharedWithMe';
 import { Welcome } from '@/screens/Welcome';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasProfile, selectUser } from '@/store/slices/session';
 
+import { fetchLaterScreens, laterScreens } from './laterScreens';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -36,6 +26,8 @@ function withFavoriteSheet({ children }: { children: ReactNode }): ReactElement 
 export function RootStack(): ReactNode {
   const signedIn = useAppSelector((state) => selectUser(state) !== null);
   const hasProfile = useAppSelector(selectHasProfile);
+  // Before they are asked for, so that they are there if the connection drops.
+  useEffect(() => void fetchLaterScreens(), []);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -44,19 +36,23 @@ export function RootStack(): ReactNode {
       {hasProfile && (
         <Stack.Group screenLayout={withFavoriteSheet}>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="EditProfile" component={EditProfile} />
-          <Stack.Screen name="ProductDetail" component={ProductDetail} />
-          <Stack.Screen name="EventDetail" component={EventDetail} />
-          <Stack.Screen name="EventEditor" component={EventEditor} />
-          <Stack.Screen name="Relations" component={Relations} />
-          <Stack.Screen name="Occasions" component={Occasions} />
-          <Stack.Screen name="Liked" component={Liked} />
-          <Stack.Screen name="SharedList" component={SharedList} />
-          <Stack.Screen name="SharedWithMe" component={SharedWithMe} />
-          <Stack.Screen name="GiftsToBuy" component={GiftsToBuy} />
+          <Stack.Screen name="EditProfile" component={laterScreens.EditProfile} />
+          <Stack.Screen name="ProductDetail" component={laterScreens.ProductDetail} />
+          <Stack.Screen name="EventDetail" component={laterScreens.EventDetail} />
+          <Stack.Screen name="EventEditor" component={laterScreens.EventEditor} />
+          <Stack.Screen name="Relations" component={laterScreens.Relations} />
+          <Stack.Screen name="Occasions" component={laterScreens.Occasions} />
+          <Stack.Screen name="Liked" component={laterScreens.Liked} />
+          <Stack.Screen name="SharedList" component={laterScreens.SharedList} />
+          <Stack.Screen name="SharedWithMe" component={laterScreens.SharedWithMe} />
+          <Stack.Screen name="GiftsToBuy" component={laterScreens.GiftsToBuy} />
         </Stack.Group>
       )}
-      <Stack.Screen name="Privacy" component={Privacy} navigationKey={String(signedIn)} />
+      <Stack.Screen
+        name="Privacy"
+        component={laterScreens.Privacy}
+        navigationKey={String(signedIn)}
+      />
     </Stack.Navigator>
   );
 }
