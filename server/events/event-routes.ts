@@ -1,6 +1,7 @@
 import { eventInputSchema, eventPatchSchema, eventSchema } from '@gift-discovery/domain/api/events';
 import { pageOf } from '@gift-discovery/domain/api/fields';
 
+import { allowConditionalReads } from '../http/conditional';
 import { idParams, noContent, type Routes } from '../http/route-types';
 import { addEvent, changeEvent, listEvents, readEvent, removeEvent } from './events';
 
@@ -8,6 +9,7 @@ const response = { 200: eventSchema };
 
 export const eventRoutes: Routes = (app, context) => {
   const { db } = context;
+  allowConditionalReads(app);
 
   app.get(
     '/events',

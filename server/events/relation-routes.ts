@@ -5,6 +5,7 @@ import {
   relationSchema,
 } from '@gift-discovery/domain/api/relations';
 
+import { allowConditionalReads } from '../http/conditional';
 import { idParams, noContent, type Routes } from '../http/route-types';
 import { addRelation, changeRelation, listRelations, removeRelation } from './relations';
 
@@ -12,6 +13,7 @@ const response = { 200: relationSchema };
 
 export const relationRoutes: Routes = (app, context) => {
   const { db } = context;
+  allowConditionalReads(app);
 
   app.get(
     '/relations',

@@ -6,9 +6,9 @@ import { allowConditionalReads } from '../http/conditional';
 import { noContent, productParams, type Routes } from '../http/route-types';
 import { listFavorites, removeFavorite, saveFavorite } from './favorites';
 
-export const favoriteRoutes: Routes = async (app, context) => {
+export const favoriteRoutes: Routes = (app, context) => {
   const { db, settings } = context;
-  await allowConditionalReads(app);
+  allowConditionalReads(app);
 
   app.get(
     '/favorites',

@@ -8,6 +8,7 @@ import {
 } from '@gift-discovery/domain/api/reactions';
 
 import { viewerOf } from '../catalog/viewer';
+import { allowConditionalReads } from '../http/conditional';
 import { idParams, listQuery, noContent, type Routes } from '../http/route-types';
 import { reactor } from './react';
 import { forgetPasses, listLikes, listReactions, undoReaction } from './reactions';
@@ -16,6 +17,7 @@ const cursor = z.string().max(100).optional();
 
 export const reactionRoutes: Routes = (app, context) => {
   const { db, settings } = context;
+  allowConditionalReads(app);
   const react = reactor(context);
 
   app.put(

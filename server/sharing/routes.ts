@@ -7,7 +7,7 @@ import { reservationRoutes } from './reservation-routes';
 import { suggestionRoutes } from './suggestion-routes';
 
 export const sharingRoutes: Routes = async (app, context) => {
-  await allowConditionalReads(app);
+  allowConditionalReads(app);
   // Counted here, after any transaction has rolled back. The app's own handler then answers.
   app.setErrorHandler(async (error, request) => {
     if (error instanceof UnknownLink) {

@@ -29,6 +29,8 @@ type ProductFields = Partial<typeof products.$inferInsert>;
 export interface TestServerOptions {
   /** Settings, as environment variables. Rate limits are out of reach unless set here. */
   env?: Record<string, string>;
+  /** The server to make the database on, in place of TEST_DATABASE_URL's. */
+  postgresUrl?: string;
   prepare?: (app: App) => unknown;
   /** Fills the database before the app is built. */
   seed?: (server: TestServer) => Promise<unknown>;
@@ -62,8 +64,8 @@ export class TestServer {
   #database!: TestDatabase;
   readonly #peers: App[] = [];
 
-  async start({ env, prepare, seed }: TestServerOptions = {}): Promise<this> {
-    this.#database = await openTestDatabase();
+  async start({ env, postgresUrl, prepare, seed }: TestServerOptions = {}): Promise<this> {
+    this.#database = await openTestDatabase(postgresUrl);
     const settings = readSettings({
       DATA_DIR: await mkdtemp(path.join(tmpdir(), 'gift-discovery-')),
       DATABASE_URL: this.#database.url,

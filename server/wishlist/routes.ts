@@ -6,9 +6,9 @@ import { allowConditionalReads } from '../http/conditional';
 import { noContent, productParams, type Routes } from '../http/route-types';
 import { addWish, listWishes, removeWish } from './wishes';
 
-export const wishlistRoutes: Routes = async (app, context) => {
+export const wishlistRoutes: Routes = (app, context) => {
   const { db, settings } = context;
-  await allowConditionalReads(app);
+  allowConditionalReads(app);
 
   app.get(
     '/wishlist',
