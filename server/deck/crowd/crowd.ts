@@ -24,7 +24,7 @@ export interface Crowd {
 }
 
 const MOST_EMBEDDED = 20_000;
-const POPULAR = { fewestLikes: 10, topShare: 0.05 };
+const POPULAR = { fewestLikes: 10, topPlaces: 100 };
 /** Passes weigh against a product as if it had this many likes more. */
 const BENEFIT_OF_DOUBT = 2;
 
@@ -71,7 +71,7 @@ export async function learnCrowd(
     standings.set(slot, {
       likeRate: standingOf(likesOf(slot), passes.get(slot) ?? 0, tastes).likeRate,
       embedding: directions.map((direction) => trust * (direction[column] ?? 0)),
-      isPopular: likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topShare * likes.size,
+      isPopular: likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topPlaces,
     });
   });
   return { standings, unknown: standingOf(0, 0, tastes), bestFirst: mostLiked };
