@@ -18,10 +18,8 @@ export function useDeckReaction(): ReactToCard {
     if (!reaction) return;
     if (kind === 'superlike') haptics.success();
     else haptics.impact();
-    showToast({
-      compact: true,
-      message: t(`deck.done.${kind}`),
-      action: { label: t('common.undo'), onPress: () => dispatch(undoReaction(reaction)) },
-    });
+    const action = { label: t('common.undo'), onPress: () => dispatch(undoReaction(reaction)) };
+    // In a task of its own, so that the next card does not wait for the toast to be laid out.
+    setTimeout(() => showToast({ compact: true, message: t(`deck.done.${kind}`), action }));
   };
 }
