@@ -1,11 +1,12 @@
 import { daySchema, nameSchema, rule } from '@gift-discovery/domain/api/fields';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import * as z from 'zod';
 
 import { useZodForm } from '@/hooks/useZodForm';
 import { choose, pickDate } from '@/testing/pickers';
 import { renderScreen } from '@/testing/render';
+import { press, type } from '@/testing/user';
 import { typedBudgetSchema } from '@/utils/typedBudget';
 
 import { BudgetFields } from './BudgetFields';
@@ -52,9 +53,6 @@ async function openForm(options = {}) {
   await renderScreen(Form, options);
   return submitted;
 }
-
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('a form gives cents and the calendar day, even for a date picked just after midnight', async () => {
   const submitted = await openForm();
