@@ -16,9 +16,10 @@ export class RefusedCall extends Error {
 
 /** An account on a server that runs in another process. */
 export class RemoteUser {
-  private token = '';
-
-  constructor(public origin: string) {}
+  constructor(
+    private readonly origin: string,
+    private token = '',
+  ) {}
 
   static async signUp(origin: string): Promise<RemoteUser> {
     const user = new RemoteUser(origin);

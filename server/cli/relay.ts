@@ -71,33 +71,31 @@ export async function acceptCommands(context: Context): Promise<() => Promise<vo
   };
 }
 
+async function placeOrder(dataDir: string, order: Order): Promise<IncomingMessage> {
+  const { port, secret } = JSON.parse(await readFile(doorFile(dataDir), 'utf8')) as Door;
+  const headers = { authorization: secret };
+  const call = request({ host: LOOPBACK, port, method: 'POST', headers, agent: false });
+  const [response] = (await once(call.end(JSON.stringify(order)), 'response')) as [IncomingMessage];
+  return response;
+}
+
 /** Gives the command's exit code, or undefined when no server takes commands for this folder. */
 export async function relayCommand(
   dataDir: string,
   args: string[],
   shell: Shell,
 ): Promise<number | undefined> {
-  let response: IncomingMessage;
   try {
-    const { port, secret } = JSON.parse(await readFile(doorFile(dataDir), 'utf8')) as Door;
-    const order: Order = { args, cwd: shell.cwd, isTTY: shell.err.isTTY };
-    const call = request({
-      host: LOOPBACK,
-      port,
-      method: 'POST',
-      headers: { authorization: secret },
-      agent: false,
-    });
-    [response] = (await once(call.end(JSON.stringify(order)), 'response')) as [IncomingMessage];
+    const response = await placeOrder(dataDir, { args, cwd: shell.cwd, isTTY: shell.err.isTTY });
+    for await (const line of createInterface(response)) {
+      const frame = JSON.parse(line) as Frame;
+      if ('exitCode' in frame) return frame.exitCode;
+      shell[frame.stream].write(frame.text);
+    }
   } catch (error) {
-    if (['ENOENT', 'ECONNREFUSED'].includes((error as NodeJS.ErrnoException).code ?? ''))
-      return undefined;
-    throw error;
-  }
-  for await (const line of createInterface(response)) {
-    const frame = JSON.parse(line) as Frame;
-    if ('exitCode' in frame) return frame.exitCode;
-    shell[frame.stream].write(frame.text);
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ENOENT' || code === 'ECONNREFUSED') return undefined;
+    if (code !== 'ECONNRESET') throw error;
   }
   throw new OperatorError('The server stopped before it finished the command.');
 }

@@ -1,4 +1,4 @@
-import { escapeAttribute } from 'entities';
+import escapeHtml from 'escape-html';
 
 import type { Language } from '@gift-discovery/domain/vocabulary';
 
@@ -26,7 +26,7 @@ export function withInvitePreview(page: string, { language, origin }: Viewer): s
     '<meta property="og:type" content="website">',
     `<meta property="og:title" content="${title}">`,
     `<meta property="og:description" content="${description}">`,
-    `<meta property="og:image" content="${escapeAttribute(`${origin}/app/preview.png`)}">`,
+    `<meta property="og:image" content="${escapeHtml(`${origin}/app/preview.png`)}">`,
     '<meta name="twitter:card" content="summary_large_image">',
   ];
   return page.replace('</head>', (end) => tags.join('') + end);
