@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
@@ -31,7 +31,7 @@ function confirmDeletion(action) {
 test('the language changes at once', async () => {
   await openSettings();
   press(/^Language/);
-  press('Nederlands');
+  await act(async () => press('Nederlands'));
   expect(await screen.findByRole('button', { name: 'Taal, Nederlands' })).toBeOnTheScreen();
 });
 
@@ -46,8 +46,8 @@ test('an edited profile is not left without a question, and shows once saved', a
   press('Keep editing');
   press('Save');
 
-  await waitFor(() => expect(screen.queryByLabelText('First name')).toBeNull());
-  expect(screen.getByText('Cam')).toBeOnTheScreen();
+  expect(await screen.findByText('Cam')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('First name')).toBeNull();
 });
 
 test('a wrong current password is shown beside its field', async () => {
@@ -130,6 +130,8 @@ test('signing out warns about changes that could not be sent', async () => {
 test('the switch turns crash reports off', async () => {
   await openSettings();
   expect(crashReports.configure).toHaveBeenLastCalledWith({ enabled: true, userId: camille.id });
-  fireEvent(screen.getByRole('switch', { name: 'Send crash reports' }), 'valueChange', false);
+  await act(async () =>
+    fireEvent(screen.getByRole('switch', { name: 'Send crash reports' }), 'valueChange', false),
+  );
   expect(crashReports.configure).toHaveBeenLastCalledWith({ enabled: false, userId: camille.id });
 });

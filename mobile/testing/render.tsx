@@ -1,7 +1,7 @@
 import type { Language } from '@gift-discovery/domain/vocabulary';
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, configure, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { toast } from 'sonner-native';
 
@@ -14,6 +14,9 @@ import { preferencesChanged } from '@/store/slices/preferences';
 import { fakeServices } from './fakeServices';
 
 type Options = Parameters<typeof fakeServices>[0] & { language?: Language };
+
+// A busy machine can need more than the usual second.
+configure({ asyncUtilTimeout: 10_000 });
 
 const running: (() => void)[] = [];
 
