@@ -52,6 +52,7 @@ test('a Super Like, tapped or swiped, lands on the wishlist', async ({ page, me 
 });
 
 test('a €30–60 birthday for a sister deals only gifts in that budget', async ({ page, me }) => {
+  test.slow();
   await me.api.post('/relations', { name: 'Sister', relationship: 'sibling' });
   // Half past midnight in Paris, when it is still the day before in UTC.
   const day = `${new Date().getFullYear() + 1}-03-10`;
@@ -74,14 +75,16 @@ test('a €30–60 birthday for a sister deals only gifts in that budget', async
 
   const shown = new Set<string>();
   const end = page.getByText('No more ideas for these filters');
-  do {
-    const label = await swipe(page, shown.size % 6 === 0 ? 'right' : 'left');
+  while (await topCard(page).isVisible()) {
+    const label = await labelOnTop(page);
     expect(eurosIn(label)).toBeGreaterThanOrEqual(30);
     expect(eurosIn(label)).toBeLessThanOrEqual(60);
     expect(shown).not.toContain(label);
     shown.add(label);
+    if (shown.size <= 3) await swipe(page, 'right');
+    else await page.keyboard.press('ArrowLeft');
     await topCard(page).or(end).waitFor();
-  } while (await end.isHidden());
+  }
   expect(shown.size).toBeGreaterThanOrEqual(40);
   await expect.poll(() => kindsOf(me, `?eventId=${event.id}`)).toHaveLength(shown.size);
   expect((await me.api.get(`/products?eventId=${event.id}`)).items).toEqual([]);

@@ -11,6 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { haptics } from '@/services/haptics';
 import { commitment, exitPoint, leaningOf, reactionOf, type Offset } from '@/utils/swipe';
 
 interface CardMotionOptions {
@@ -32,6 +33,7 @@ interface CardMotion {
   gesture: ComposedGesture;
 }
 
+const { tap: tick } = haptics;
 const tapSlop = 8;
 const settle = { stiffness: 320, damping: 28, mass: 1 };
 const flight = { duration: 300, easing: Easing.out(Easing.quad) };
@@ -82,7 +84,9 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
       'worklet';
       if (phase.get() !== 'in deck') return;
       offset.set({ x, y });
-      aim.set(commitment(x, y) === 1 ? leaningOf(x, y) : null);
+      const aimed = commitment(x, y) === 1 ? leaningOf(x, y) : null;
+      if (aimed && aimed !== aim.get()) scheduleOnRN(tick);
+      aim.set(aimed);
       lastMovedAt.set(now());
     })
     .onEnd((drag, released) => {

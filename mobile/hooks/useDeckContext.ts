@@ -8,7 +8,7 @@ import type { RelationshipFilter } from '@/store/deck/deckPrefsSlice';
 import type { Seat } from '@/store/deck/hand';
 import { selectDeckPrefs, selectHand } from '@/store/deck/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/slices/session';
+import { selectOwner, selectUser } from '@/store/slices/session';
 import type { Budget } from '@/utils/widerBudget';
 
 import { useList } from './useList';
@@ -45,6 +45,7 @@ export type DeckContext =
 /** Whom Discover is finding gifts for, and under which filters. */
 export function useDeckContext(): DeckContext {
   const { language } = useTranslation().i18n;
+  const owner = useAppSelector(selectOwner);
   const country = useAppSelector((state) => selectUser(state)?.country);
   const { mode, currentEventId, selfFilters, relationships } = useAppSelector(selectDeckPrefs);
   const events = useList('events');
@@ -59,7 +60,7 @@ export function useDeckContext(): DeckContext {
   const seatFor = (query: DeckQuery, ...alsoDependsOn: unknown[]): Seat => ({
     eventId: query.eventId ?? null,
     query,
-    terms: JSON.stringify([language, country, query, ...alsoDependsOn]),
+    terms: JSON.stringify([owner, language, country, query, ...alsoDependsOn]),
   });
   const eventSeat = seatFor(
     { eventId: currentEventId ?? undefined, relationship: chosen },

@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { aCard, fakeDeck } from '@/testing/fakeDeck';
-import { refusal } from '@/testing/fakeServices';
+import { camille, refusal } from '@/testing/fakeServices';
 import { renderApp } from '@/testing/render';
 
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
@@ -157,4 +157,13 @@ test('offline, Buy says so and opens nothing', async () => {
   await press('Buy');
   await waitFor(() => expect(screen.getAllByText('You’re offline')).toHaveLength(2));
   expect(openURL).not.toHaveBeenCalled();
+});
+
+test('the deck starts afresh when the data is deleted from another device', async () => {
+  const { server, services } = await openDeck(3);
+  server.cards.reverse();
+  services.routes['GET /me'] = { ...camille, dataEpoch: 1 };
+  services.routes['PUT /reactions'] = refusal('stale_data');
+  await press('Like');
+  await onTop('Gift 3');
 });

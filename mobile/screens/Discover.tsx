@@ -35,26 +35,29 @@ export function Discover(): ReactNode {
   );
 
   return (
-    <Screen tab scroll={height / fontScale < shortestUnscrolled} contentStyle={styles.content}>
-      <DiscoverHeader context={context} onChooseEvent={chooseEvent} />
-      {filtered && <FilterBar context={context} onOpenFilters={openFilters} />}
-      <OfflineBanner />
-      {needsEvent ? (
-        <EmptyState
-          icon="calendar-outline"
-          title={t('deck.picker.noneChosen')}
-          message={t('deck.picker.noneChosenHint')}
-          action={{ label: t('deck.header.noEvent'), onPress: chooseEvent }}
-          style={styles.fill}
-        />
-      ) : (
-        <Deck
-          seat={context.seat}
-          whenEmpty={filtered && <EmptyDeck context={context} onOpenFilters={openFilters} />}
-        />
-      )}
+    <>
+      <Screen tab scroll={height / fontScale < shortestUnscrolled} contentStyle={styles.content}>
+        <DiscoverHeader context={context} onChooseEvent={chooseEvent} />
+        {filtered && <FilterBar context={context} onOpenFilters={openFilters} />}
+        <OfflineBanner />
+        {needsEvent ? (
+          <EmptyState
+            icon="calendar-outline"
+            title={t('deck.picker.noneChosen')}
+            message={t('deck.picker.noneChosenHint')}
+            action={{ label: t('deck.header.noEvent'), onPress: chooseEvent }}
+            style={styles.fill}
+          />
+        ) : (
+          <Deck
+            seat={context.seat}
+            whenEmpty={filtered && <EmptyDeck context={context} onOpenFilters={openFilters} />}
+          />
+        )}
+      </Screen>
+      {/* Outside the screen, whose content is remounted when a keyboard makes it scroll. */}
       <DeckSheets sheet={sheet} context={context} onChange={setSheet} />
-    </Screen>
+    </>
   );
 }
 

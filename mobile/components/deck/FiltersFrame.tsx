@@ -12,6 +12,8 @@ export interface FiltersProps<Context> {
 
 interface FiltersFrameProps {
   subtitle?: string;
+  /** Holds typed text, so that closing asks first. */
+  dirty?: boolean;
   onClose: () => void;
   onReset: () => void;
   onApply: () => void;

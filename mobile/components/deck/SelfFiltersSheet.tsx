@@ -2,6 +2,7 @@ import { rule } from '@gift-discovery/domain/api/fields';
 import { budgetText } from '@gift-discovery/domain/money';
 import { occasions } from '@gift-discovery/domain/occasions';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -42,9 +43,11 @@ export function SelfFiltersSheet(props: FiltersProps<SelfContext>): ReactNode {
     formSchema,
     asTyped({ occasion: context.occasion, ...context.budget }),
   );
+  const { dirtyFields } = useFormState({ control });
 
   return (
     <FiltersFrame
+      dirty={dirtyFields.minCents || dirtyFields.maxCents}
       onClose={onClose}
       onReset={() => reset(asTyped(openFilters))}
       onApply={handleSubmit((filters) => {

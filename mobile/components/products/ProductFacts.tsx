@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SimilarButton } from '@/components/favorites/SimilarButton';
 import { Badge } from '@/components/ui/Badge';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
@@ -40,6 +41,7 @@ export function ProductFacts({ product }: { product: Product }): ReactNode {
         </View>
       </View>
       {!available && <Notice icon="alert-circle" tone="amber" title={t('common.unavailable')} />}
+      {!available && <SimilarButton product={product} />}
       <ChipRow wrap>
         {product.occasions.slice(0, occasionsShown).map((occasion) => (
           <Badge key={occasion} label={t(`occasions.names.${occasion}`)} />

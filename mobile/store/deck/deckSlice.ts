@@ -90,7 +90,8 @@ const slice = createSlice({
     },
     handDiscarded(deck, { payload: eventId }: PayloadAction<string | null>) {
       deck.hands = plainHands(deck).filter((hand) => hand.eventId !== eventId);
-      if (deck.sitting?.seat.eventId === eventId) deck.sitting.deal = null;
+      if (deck.sitting?.seat.eventId !== eventId) return;
+      Object.assign(deck.sitting, { deal: null, failure: null });
     },
   },
   extraReducers: (builder) =>
