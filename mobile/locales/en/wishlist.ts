@@ -1,1 +1,26 @@
-export const wishlist = {};
+export const wishlist = {
+  title: 'Wishlist',
+  count_one: '{{count}} wish',
+  count_other: '{{count}} wishes',
+  sharedWith: 'shared with {{names}}',
+  linkActive: 'open to anyone with your link',
+  notShared: 'only you can see it',
+  share: 'Share',
+  remove: 'Remove {{title}}',
+  removed: 'Removed from your wishlist',
+  suggestions: 'Suggested by friends',
+  wishes: 'My wishes',
+  empty: {
+    title: 'No wishes yet',
+    message: 'Swipe up or tap Super Like on a gift in “For me”, and it lands here.',
+    action: 'Discover gifts',
+  },
+  note: {
+    title: 'Note on this wish',
+    add: 'Add a note to {{title}}',
+    edit: 'Edit the note on {{title}}',
+    label: 'Note for your friends',
+    hint: 'Everyone who has your link can read it.',
+    example: 'Size XL, in blue',
+  },
+};
