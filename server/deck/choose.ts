@@ -1,7 +1,7 @@
 import { afterRankedPage, type Cursor } from './cursor';
 import type { Filters } from './index/filters';
 import type { Evidence } from './ranking/evidence';
-import type { Knowledge } from './ranking/likeness';
+import type { Knowledge } from './ranking/taste';
 import { rankPage, type RankedPage } from './ranking/rank';
 import type { Slot } from './slots';
 

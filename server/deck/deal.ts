@@ -52,7 +52,7 @@ export function dealer(db: Db, learner: Learner, rows: Rows): Deal {
     const cited = cards.flatMap(({ why }) => (why?.kind === 'similar' ? why.to : []));
     const hasGroup = event && history.evidence.likedByGroup.length > 0;
     const [found, likers] = await Promise.all([
-      rows.products([...slots, ...cited]),
+      rows.products([...slots, ...cited], history.catalogRevision),
       hasGroup ? rows.likers(slots, event.id, caller.id) : undefined,
     ]);
     const items = cards.flatMap(({ slot, why }): Card[] => {

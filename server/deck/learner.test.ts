@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { TestUser } from '../testing/client';
 import { useTestServer } from '../testing/server';
 import { choosePage } from './choose';
+import { readRevision } from './index/load';
 import { Learner } from './learner';
 import { noEvidence } from './ranking/evidence';
 import { productIdOf, slotOf } from './slots';
@@ -17,7 +18,7 @@ let tent: string, stove: string, novel: string, lamp: string;
 async function dealAfterRelearning(liked: string[] = []) {
   server.clock.advance(++hoursPassed * millisecondsInHour);
   await learner.catchUp();
-  const { cards } = choosePage(await learner.currentKnowledge(), {
+  const { cards } = choosePage(await learner.knowledgeAt(await readRevision(server.context.db)), {
     filters: { country: 'FR', adult: true, minCents: 0, maxCents: Infinity },
     cursor: { dealt: [] },
     answered: liked.map(slotOf),

@@ -1,13 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { Context } from '../context';
-import { catalogRevision } from '../db/schema/catalog';
 import { emptyCrowd } from './crowd/crowd';
 import { loadCrowd } from './crowd/load';
 import type { CatalogIndex } from './index/catalog-index';
-import { loadIndex } from './index/load';
+import { loadIndex, readRevision } from './index/load';
 import { createPace } from './pace';
-import type { Knowledge } from './ranking/likeness';
+import type { Knowledge } from './ranking/taste';
 
 const CHECK_EVERY_MS = 5000;
 const RELEARN_EVERY_MS = 15 * 60_000;
@@ -40,10 +39,6 @@ export class Learner {
     return { index, crowd: this.crowd };
   }
 
-  async currentKnowledge(): Promise<Knowledge> {
-    return this.knowledgeAt(await this.readRevision());
-  }
-
   /** Never fails: what went wrong is logged, and tried again at the next check. */
   async catchUp(): Promise<void> {
     for (const outcome of await Promise.allSettled([this.reload(), this.relearn()])) {
@@ -58,18 +53,13 @@ export class Learner {
     await Promise.allSettled([this.reloading, this.learning]);
   }
 
-  private async readRevision(): Promise<number> {
-    const [row] = await this.context.db.select().from(catalogRevision);
-    return row?.revision ?? 0;
-  }
-
   private reload(): Promise<CatalogIndex> {
     return (this.reloading ??= this.loadUntilCurrent().finally(() => (this.reloading = undefined)));
   }
 
   private async loadUntilCurrent(): Promise<CatalogIndex> {
     for (;;) {
-      const revision = await this.readRevision();
+      const revision = await readRevision(this.context.db);
       if (revision === this.catalog?.revision) return this.catalog.index;
       this.catalog = { index: await loadIndex(this.context.db, this.pace), revision };
     }

@@ -10,6 +10,7 @@ import { notFound } from '../http/refusal';
 import type { Routes } from '../http/route-types';
 import { dealer } from './deal';
 import { passesFilters } from './index/filters';
+import { readRevision } from './index/load';
 import { Learner } from './learner';
 import { rowReader } from './rows';
 import { openTo } from './scope';
@@ -47,9 +48,10 @@ export const deckRoutes: Routes = (app, context) => {
     async (request) => {
       const slot = slotOf(request.params.id);
       const filters = openTo(request.caller);
-      const { index } = await learner.currentKnowledge();
+      const revision = await readRevision(context.db);
+      const { index } = await learner.knowledgeAt(revision);
       const slots = similarTo(index, slot, filters);
-      const found = await rows.products([slot, ...slots]);
+      const found = await rows.products([slot, ...slots], revision);
       const original = found.get(slot);
       if (!original || (original.adultsOnly && !filters.adult)) throw notFound('product');
 

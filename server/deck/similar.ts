@@ -1,7 +1,6 @@
 import type { CatalogIndex } from './index/catalog-index';
-import type { Term } from './index/content';
 import type { Filters } from './index/filters';
-import { leadingTerms, takeWithTerms } from './ranking/candidates';
+import { takeWithTerms } from './ranking/candidates';
 import type { Slot } from './slots';
 
 const MOST_SIMILAR = 12;
@@ -14,14 +13,12 @@ export function similarTo(
 ): Slot[] {
   const matches = shelves.matching(filters);
   matches.take(slot);
-  const terms = new Map<Term, number>();
-  content.addToBlend(terms, slot, 1);
 
   const closeness = (other: Slot): number => {
     const priceRatio = (1 + shelves.priceOf(other)) / (1 + shelves.priceOf(slot));
     return content.similarity(slot, other) / (2 + Math.abs(Math.log2(priceRatio)));
   };
-  return takeWithTerms(content, matches, leadingTerms(terms), 0)
+  return takeWithTerms(content, matches, [...content.termsOf(slot)], 0)
     .sort((one, other) => closeness(other) - closeness(one))
     .slice(0, MOST_SIMILAR);
 }

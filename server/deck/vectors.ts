@@ -1,15 +1,27 @@
-/** Always a plain array: these loops run at half speed once they have met several kinds. */
-export type Vector = number[];
+/** Always of one kind: these loops run at half speed once they have met several. */
+export type Vector = Float32Array;
 
-/** Over the length of `one`. */
+/** Over the length of `one`. Four sums let the processor work on four products at a time. */
 export function dot(one: Vector, other: Vector): number {
-  let sum = 0;
-  for (let at = 0; at < one.length; at++) sum += (one[at] as number) * (other[at] as number);
-  return sum;
+  const { length } = one;
+  let a = 0;
+  let b = 0;
+  let c = 0;
+  let d = 0;
+  let at = 0;
+  for (; at + 3 < length; at += 4) {
+    a += (one[at] as number) * (other[at] as number);
+    b += (one[at + 1] as number) * (other[at + 1] as number);
+    c += (one[at + 2] as number) * (other[at + 2] as number);
+    d += (one[at + 3] as number) * (other[at + 3] as number);
+  }
+  for (; at < length; at++) a += (one[at] as number) * (other[at] as number);
+  return a + b + c + d;
 }
 
 export function addScaled(target: Vector, source: Vector, factor: number): void {
-  for (let at = 0; at < source.length; at++) {
+  const { length } = source;
+  for (let at = 0; at < length; at++) {
     target[at] = (target[at] as number) + factor * (source[at] as number);
   }
 }

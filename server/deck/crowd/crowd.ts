@@ -1,7 +1,7 @@
 import type { Pace } from '../pace';
 import { tuning } from '../ranking/tuning';
 import type { Slot } from '../slots';
-import type { Vector } from '../vectors';
+import { dot, type Vector } from '../vectors';
 import { mainDirections } from './directions';
 
 /** What one person liked for one recipient. */
@@ -10,8 +10,12 @@ export type Basket = Slot[];
 export interface Standing {
   /** The chance that someone of unknown taste likes the product. */
   likeRate: number;
+  /** How much people differ about it, as a standard deviation. */
+  spread: number;
   /** Products that are liked together point the same way. Empty when nothing is known. */
   embedding: Vector;
+  /** The part of `spread`, squared, that the embedding accounts for. */
+  embeddedVariance: number;
   isPopular: boolean;
 }
 
@@ -28,11 +32,21 @@ const POPULAR = { fewestLikes: 10, topPlaces: 100 };
 /** Passes weigh against a product as if it had this many likes more. */
 const BENEFIT_OF_DOUBT = 2;
 
-function standingOf(likes: number, passes: number, tastes: number): Standing {
+const noEmbedding = new Float32Array(0);
+
+function standingOf(
+  likes: number,
+  passes: number,
+  tastes: number,
+  embedding = noEmbedding,
+): Standing {
   // A product that is often shown gathers likes for that alone; its passes correct for it.
   const approval = (likes + BENEFIT_OF_DOUBT) / (likes + passes + BENEFIT_OF_DOUBT);
   const share = (likes + tuning.priorLikes) / (tastes + tuning.priorTastes);
-  return { likeRate: approval * share, embedding: [], isPopular: false };
+  const likeRate = approval * share;
+  const spread = Math.sqrt(likeRate * (1 - likeRate) + tuning.leastVariance);
+  const embeddedVariance = dot(embedding, embedding);
+  return { likeRate, spread, embedding, embeddedVariance, isPopular: false };
 }
 
 export function emptyCrowd(): Crowd {
@@ -60,7 +74,7 @@ export async function learnCrowd(
   await pace(tastes, (row) =>
     rows.push((baskets[row] ?? []).flatMap((slot) => columns.get(slot) ?? [])),
   );
-  const columnMeans = mostLiked.map((slot) => likesOf(slot) / tastes);
+  const columnMeans = Float32Array.from(mostLiked, (slot) => likesOf(slot) / tastes);
   const directions = await mainDirections({ rows, columnMeans }, tuning.dimensions, pace);
   const trust = 1 / Math.sqrt(tastes + tuning.tastesForHalfTrust);
 
@@ -68,11 +82,10 @@ export async function learnCrowd(
   for (const [slot, count] of passes) standings.set(slot, standingOf(likesOf(slot), count, tastes));
   await pace(mostLiked.length, (column) => {
     const slot = mostLiked[column] ?? 0;
-    standings.set(slot, {
-      likeRate: standingOf(likesOf(slot), passes.get(slot) ?? 0, tastes).likeRate,
-      embedding: directions.map((direction) => trust * (direction[column] ?? 0)),
-      isPopular: likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topPlaces,
-    });
+    const embedding = Float32Array.from(directions, (values) => trust * (values[column] ?? 0));
+    const standing = standingOf(likesOf(slot), passes.get(slot) ?? 0, tastes, embedding);
+    standing.isPopular = likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topPlaces;
+    standings.set(slot, standing);
   });
   return { standings, unknown: standingOf(0, 0, tastes), bestFirst: mostLiked };
 }

@@ -2,7 +2,7 @@ import type { Pace } from '../pace';
 import { addScaled, dot, scatter, type Vector } from '../vectors';
 
 const ROUNDS = 4;
-const NEGLIGIBLE = 1e-6;
+const NEGLIGIBLE = 1e-3;
 
 /** A table of ones and zeros: each row lists the columns that hold a one. */
 export interface LikeTable {
@@ -12,7 +12,7 @@ export interface LikeTable {
 
 /** The centred table, transposed, times a value per row. */
 function perColumn({ rows, columnMeans }: LikeTable, byRow: Vector): Vector {
-  const byColumn = columnMeans.map(() => 0);
+  const byColumn = new Float32Array(columnMeans.length);
   let total = 0;
   rows.forEach((columns, row) => {
     const value = byRow[row] ?? 0;
@@ -26,7 +26,7 @@ function perColumn({ rows, columnMeans }: LikeTable, byRow: Vector): Vector {
 /** The centred table times a value per column. */
 function perRow({ rows, columnMeans }: LikeTable, byColumn: Vector): Vector {
   const centre = dot(columnMeans, byColumn);
-  return rows.map((columns) => {
+  return Float32Array.from(rows, (columns) => {
     let sum = -centre;
     for (const column of columns) sum += byColumn[column] ?? 0;
     return sum;
@@ -52,9 +52,10 @@ export async function mainDirections(
     const basis: Vector[] = [];
     await pace(previous.length, (position) => {
       const byRow = perRow(table, previous[position] as Vector);
+      const fullLength = Math.sqrt(dot(byRow, byRow));
       for (const earlier of basis) addScaled(byRow, earlier, -dot(earlier, byRow));
       const length = Math.sqrt(dot(byRow, byRow));
-      if (length < NEGLIGIBLE) return;
+      if (length <= NEGLIGIBLE * fullLength) return;
       const unit = byRow.map((value) => value / length);
       basis.push(unit);
       directions.push(perColumn(table, unit));

@@ -2,7 +2,8 @@ import { foldText } from '@gift-discovery/domain/text';
 
 import type { Pace } from '../pace';
 import type { Slot } from '../slots';
-import { Content, listAt, NO_CATEGORY, type Lists, type Term } from './content';
+import { Content, NO_CATEGORY } from './content';
+import { listAt, type Lists, type Term } from './lists';
 
 export interface Described {
   title: string;

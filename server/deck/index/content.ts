@@ -1,22 +1,13 @@
 import type { Slot } from '../slots';
-
-/** A word of a title, a category or a brand, by number. */
-export type Term = number;
-
-/** Many short lists in one array: list `n` runs from `starts[n]` up to `starts[n + 1]`. */
-export interface Lists {
-  starts: Int32Array;
-  items: Int32Array;
-}
+import { Blend } from './blend';
+import { listAt, type Lists, type Term } from './lists';
 
 export const NO_CATEGORY = -1;
 
-export function listAt({ starts, items }: Lists, position: number): Int32Array {
-  return items.subarray(starts[position] ?? 0, starts[position + 1] ?? 0);
-}
-
 /** What products say of themselves, as tf-idf vectors. */
 export class Content {
+  private readonly blend: Blend;
+
   constructor(
     private readonly termsBySlot: Lists,
     private readonly slotsByTerm: Lists,
@@ -25,7 +16,9 @@ export class Content {
     /** What brings each product's vector to length 1. */
     private readonly scales: Float32Array,
     private readonly categories: Int32Array,
-  ) {}
+  ) {
+    this.blend = new Blend(termsBySlot, rarities, scales);
+  }
 
   termsOf(slot: Slot): Int32Array {
     return listAt(this.termsBySlot, slot);
@@ -56,21 +49,17 @@ export class Content {
     return shared * (this.scales[one] ?? 0) * (this.scales[other] ?? 0);
   }
 
-  /** Adds a product to a blend, which `similarityToBlend` compares with in one step. */
-  addToBlend(blend: Map<Term, number>, slot: Slot, weight: number): void {
-    const scaled = weight * (this.scales[slot] ?? 0);
-    for (const term of this.termsOf(slot)) {
-      blend.set(term, (blend.get(term) ?? 0) + scaled * (this.rarities[term] ?? 0));
+  hasAnyOf(slot: Slot, terms: Term[]): boolean {
+    const { starts, items } = this.termsBySlot;
+    for (let at = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; at < end; at++) {
+      if (terms.includes(items[at] as Term)) return true;
     }
+    return false;
   }
 
-  /** The weighted sum of a product's similarities to those in the blend. */
-  similarityToBlend(blend: Map<Term, number>, slot: Slot): number {
-    const { starts, items } = this.termsBySlot;
-    let sum = 0;
-    for (let at = starts[slot] ?? 0; at < (starts[slot + 1] ?? 0); at++) {
-      sum += blend.get(items[at] ?? 0) ?? 0;
-    }
-    return sum * (this.scales[slot] ?? 0);
+  /** A blend is as large as the vocabulary, so one is reused: do not hold it across an `await`. */
+  emptyBlend(): Blend {
+    this.blend.clear();
+    return this.blend;
   }
 }

@@ -1,7 +1,7 @@
 import { and, gte, lt, max } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { products } from '../../db/schema/catalog';
+import { catalogRevision, products } from '../../db/schema/catalog';
 import type { Pace } from '../pace';
 import { productIdOf, slotOf } from '../slots';
 import { buildIndex, type CatalogIndex, type Indexable } from './catalog-index';
@@ -28,6 +28,11 @@ async function* readBatches(db: Db, size: number): AsyncGenerator<Indexable[]> {
       .where(and(gte(products.id, productIdOf(start)), lt(products.id, productIdOf(end))))
       .orderBy(products.id);
   }
+}
+
+export async function readRevision(db: Db): Promise<number> {
+  const [row] = await db.select().from(catalogRevision);
+  return row?.revision ?? 0;
 }
 
 export async function loadIndex(db: Db, pace: Pace): Promise<CatalogIndex> {

@@ -1,18 +1,11 @@
-import type { Content, Term } from '../index/content';
+import type { Content } from '../index/content';
+import type { Term } from '../index/lists';
 import type { Matches } from '../index/matches';
 import type { Slot } from '../slots';
 import { tuning } from './tuning';
 
 /** Keeps a common term cheap under filters that few of its products pass. */
 const MOST_LOOKED_AT = 4000;
-
-export function leadingTerms(weights: Map<Term, number>): Term[] {
-  return [...weights]
-    .filter(([, weight]) => weight > 0)
-    .sort(([, one], [, other]) => other - one)
-    .slice(0, tuning.leadingTerms)
-    .map(([term]) => term);
-}
 
 /** Takes a few matching products for each term. `shift`, from 0 to 1, says where to start looking. */
 export function takeWithTerms(

@@ -1,44 +1,59 @@
-import type { Traits } from './likeness';
-import type { Estimate, Taste } from './taste';
+import { scatter } from '../vectors';
+import { varianceOf, type Taste, type Traits } from './taste';
 import { tuning } from './tuning';
 import type { Rule } from './variety';
 
 export interface Candidate {
   product: Traits;
-  /** Rough until the candidate has been a finalist. */
+  /** What the recipient's real answers add to its like rate. */
+  lift: number;
+  /** Its score for a recipient of unknown taste. */
+  appeal: number;
   score: number;
-  estimate?: Estimate;
 }
 
-/** The candidates for a page. An exact score is dear, so only a card's few finalists get one. */
+const TIE_BREAK = 1e-5;
+
+/** The candidates for a page, best first. */
 export class Lineup {
+  private readonly candidates: Candidate[];
+
   constructor(
     private readonly taste: Taste,
-    private readonly candidates: Candidate[],
-  ) {}
+    products: Traits[],
+    seed: number,
+  ) {
+    this.candidates = products.map((product) => {
+      const { slot, standing } = product;
+      const curiosity = tuning.curiosity * Math.sqrt(varianceOf(standing));
+      const appeal = standing.likeRate + curiosity + TIE_BREAK * scatter(seed + slot);
+      const lift = taste.liftOf(product);
+      return { product, lift, appeal, score: appeal + lift };
+    });
+  }
 
-  /** Weighs the finalists against every answer so far, then counts the winner as passed. */
-  takeWithCare(rules: Rule[]): Traits | undefined {
+  /**
+   * A like has the deck dealt afresh, so a card is reached only if those before it were passed.
+   * This scores a few finalists as if they had been.
+   */
+  takeWithCare(rules: Rule[]): Candidate | undefined {
     const finalists = this.leaders(rules, tuning.finalists);
     for (const finalist of finalists) {
-      finalist.estimate = this.taste.update(
-        finalist.estimate ?? this.taste.guess(finalist.product),
-      );
-      const { mean, variance } = finalist.estimate;
-      finalist.score = mean + tuning.curiosity * Math.sqrt(variance);
+      finalist.score = finalist.appeal + this.taste.liftOf(finalist.product);
     }
-    const [winner] = finalists.sort((one, other) => other.score - one.score);
-    if (winner?.estimate) this.taste.learn(winner.estimate, 0);
-    return this.take(winner);
+    const winner = this.take(finalists.sort((one, other) => other.score - one.score));
+    if (winner) this.taste.learn(winner.product, 0);
+    this.taste.settle(tuning.planPasses);
+    return winner;
   }
 
-  takeQuickly(rules: Rule[]): Traits | undefined {
-    return this.take(this.leaders(rules, 1)[0]);
+  takeQuickly(rules: Rule[]): Candidate | undefined {
+    return this.take(this.leaders(rules, 1));
   }
 
-  private take(candidate: Candidate | undefined): Traits | undefined {
+  private take([candidate]: Candidate[]): Candidate | undefined {
     if (candidate) candidate.score = -Infinity;
-    return candidate?.product;
+    return candidate;
   }
 
   /** The best `count` under the first rule that any candidate meets. */

@@ -1,12 +1,11 @@
 import type { Matches } from '../index/matches';
 import type { Slot } from '../slots';
 import { scatter } from '../vectors';
-import { leadingTerms, takeWithTerms } from './candidates';
+import { takeWithTerms } from './candidates';
 import { likingsOf, ownLikesOf, type Evidence } from './evidence';
-import { traitsOf, type Knowledge, type Traits } from './likeness';
 import { Lineup } from './lineup';
 import { whyDealt, type Why } from './reasons';
-import { Taste } from './taste';
+import { Taste, traitsOf, type Knowledge, type Traits } from './taste';
 import { themesOf } from './themes';
 import { tuning } from './tuning';
 import { Variety } from './variety';
@@ -28,7 +27,6 @@ export interface RankedPage {
 }
 
 const CARDS_AHEAD_COUNTED = 5;
-const TIE_BREAK = 1e-7;
 
 export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage {
   const { index, crowd } = knowledge;
@@ -40,11 +38,9 @@ export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage
   const ahead = request.ahead.slice(-CARDS_AHEAD_COUNTED);
 
   const taste = new Taste(knowledge);
-  for (const [slot, liking] of likings) taste.learn(taste.guess(traits(slot)), liking);
-  // A like has the deck dealt afresh. So a card is only reached if those before it were passed,
-  // and is chosen as if they had been.
-  for (const slot of ahead) taste.learn(taste.guess(traits(slot)), 0);
-  const blend = taste.blend();
+  for (const [slot, liking] of likings) taste.learn(traits(slot), liking);
+  for (const slot of ahead) taste.learn(traits(slot), 0);
+  taste.settle(tuning.passes);
   const themes = themesOf(index, liked, passed);
 
   const shift = scatter(seed);
@@ -52,32 +48,23 @@ export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage
   const candidates = [
     ...likedByGroup,
     ...matches.takeAmong(crowd.bestFirst, tuning.popularCandidates),
-    ...takeWithTerms(index.content, matches, [...themes, ...leadingTerms(blend.terms)], shift),
+    ...takeWithTerms(index.content, matches, [...themes, ...taste.leadingTerms()], shift),
     ...matches.takeSpread(tuning.spreadCandidates, shift),
-  ].map((slot) => {
-    const product = traits(slot);
-    const mean = product.likeRate + blend.covarianceWith(product);
-    const tieBreak = TIE_BREAK * scatter(seed + slot);
-    return { product, score: mean + tuning.roughCuriosity * product.spread + tieBreak };
-  });
+  ];
 
-  const lineup = new Lineup(taste, candidates);
+  const lineup = new Lineup(taste, candidates.map(traits), seed);
   const leanings = { liked, themes, likedByGroup: new Set(likedByGroup) };
   const variety = new Variety(index.content, leanings, ahead);
-  const ownLikes = ownLikesOf(evidence).map(traits);
+  const ownLikes = ownLikesOf(evidence);
 
   const cards: RankedPage['cards'] = [];
   while (cards.length < limit) {
     const rules = variety.rulesForNext();
-    const product =
+    const card =
       cards.length < tuning.carefulCards ? lineup.takeWithCare(rules) : lineup.takeQuickly(rules);
-    if (!product) break;
-    const wasRaised = blend.covarianceWith(product) > 0;
-    cards.push({
-      slot: product.slot,
-      why: whyDealt(knowledge, product, wasRaised ? ownLikes : []),
-    });
-    variety.add(product.slot);
+    if (!card) break;
+    cards.push({ slot: card.product.slot, why: whyDealt(index.content, card, ownLikes) });
+    variety.add(card.product.slot);
   }
   return { cards, hasMore: candidates.length > cards.length };
 }

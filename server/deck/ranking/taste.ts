@@ -1,72 +1,91 @@
+import type { Crowd, Standing } from '../crowd/crowd';
+import type { Blend } from '../index/blend';
+import type { CatalogIndex } from '../index/catalog-index';
+import type { Term } from '../index/lists';
+import type { Slot } from '../slots';
 import { addScaled, dot } from '../vectors';
-import { Blend, covariance, type Knowledge, type Traits } from './likeness';
 import { tuning } from './tuning';
 
-/** How much a recipient is expected to like one product, given the answers counted so far. */
-export interface Estimate {
-  product: Traits;
-  mean: number;
-  variance: number;
-  /** Per answer counted, how far it carried to this product: a row of the Cholesky factor. */
-  links: number[];
+/** All that the ranker knows before it looks at one recipient. */
+export interface Knowledge {
+  index: CatalogIndex;
+  crowd: Crowd;
+}
+
+export interface Traits {
+  slot: Slot;
+  standing: Standing;
+  priceBand: number;
 }
 
 interface Answer {
   product: Traits;
-  links: number[];
-  /** How unsure the answer was before it came, and how far off it was in that unit. */
-  deviation: number;
-  surprise: number;
+  liking: number;
+  weight: number;
+}
+
+export function traitsOf({ index, crowd }: Knowledge, slot: Slot): Traits {
+  const standing = crowd.standings.get(slot) ?? crowd.unknown;
+  return { slot, standing, priceBand: 32 - Math.clz32(index.shelves.priceOf(slot)) };
+}
+
+/** A product's covariance with itself: how unsure its like rate is for any one recipient. */
+export function varianceOf({ spread, embeddedVariance }: Standing): number {
+  const { wordsWeight, priceWeight, eagernessWeight } = tuning;
+  return embeddedVariance + (wordsWeight + priceWeight + eagernessWeight) * spread * spread;
 }
 
 /**
- * One recipient's taste, as a Gaussian process. Each answer moves every product's estimate by their
- * covariance, less what earlier answers had already said.
+ * One recipient's taste: a weighted sum of the products they answered. A product is lifted by its
+ * covariance with that sum, and the weights are those of Gaussian process regression.
  */
 export class Taste {
   private readonly answers: Answer[] = [];
+  private readonly embedding = new Float32Array(tuning.dimensions);
+  private readonly words: Blend;
+  private readonly priceBands = new Float32Array(32);
+  private eagerness = 0;
 
-  constructor(private readonly knowledge: Knowledge) {}
-
-  /** The estimate before any answer. */
-  guess(product: Traits): Estimate {
-    const variance = covariance(this.knowledge, product, product);
-    return { product, mean: product.likeRate, variance, links: [] };
-  }
-
-  isCurrent(estimate: Estimate): boolean {
-    return estimate.links.length === this.answers.length;
-  }
-
-  /** Counts the answers that the estimate has not met yet. */
-  update(estimate: Estimate): Estimate {
-    for (const answer of this.answers.slice(estimate.links.length)) {
-      const direct = covariance(this.knowledge, estimate.product, answer.product);
-      const link = (direct - dot(answer.links, estimate.links)) / answer.deviation;
-      estimate.links.push(link);
-      estimate.mean += link * answer.surprise;
-      estimate.variance -= link * link;
-    }
-    return estimate;
+  constructor({ index }: Knowledge) {
+    this.words = index.content.emptyBlend();
   }
 
   /** `liking` is 0 for a pass and 1 for a like. */
-  learn(estimate: Estimate, liking: number): void {
-    const { product, links, mean, variance } = this.update(estimate);
-    const noise = tuning.noise + tuning.noisePerVariance * product.spread ** 2;
-    const deviation = Math.sqrt(variance + noise);
-    this.answers.push({ product, links, deviation, surprise: (liking - mean) / deviation });
+  learn(product: Traits, liking: number): void {
+    const answer = { product, liking, weight: 0 };
+    this.answers.push(answer);
+    this.fit(answer);
   }
 
-  /** A product's mean is its like rate plus its covariance with this blend, by back substitution. */
-  blend(): Blend {
-    const blend = new Blend(this.knowledge);
-    const remaining = this.answers.map(({ surprise }) => surprise);
-    for (const { product, links, deviation } of this.answers.toReversed()) {
-      const weight = (remaining.pop() ?? 0) / deviation;
-      blend.add(product, weight);
-      addScaled(remaining, links, -weight);
-    }
-    return blend;
+  /** Fitting one answer disturbs the others. Each pass over them comes closer to fitting all. */
+  settle(passes: number): void {
+    for (let pass = 0; pass < passes; pass++) for (const answer of this.answers) this.fit(answer);
+  }
+
+  /** What the answers add to a product's like rate. */
+  liftOf({ slot, standing, priceBand }: Traits): number {
+    const alike =
+      tuning.wordsWeight * this.words.similarityTo(slot) +
+      tuning.priceWeight * (this.priceBands[priceBand] as number) +
+      tuning.eagernessWeight * this.eagerness;
+    return dot(standing.embedding, this.embedding) + alike * standing.spread;
+  }
+
+  leadingTerms(): Term[] {
+    return this.words.leadingTerms(tuning.leadingTerms);
+  }
+
+  /** One step of Gauss-Seidel. */
+  private fit(answer: Answer): void {
+    const { slot, standing, priceBand } = answer.product;
+    const noise = tuning.noise + tuning.noisePerVariance * standing.spread * standing.spread;
+    const explained = standing.likeRate + this.liftOf(answer.product) + noise * answer.weight;
+    const step = (answer.liking - explained) / (varianceOf(standing) + noise);
+    const scaled = step * standing.spread;
+    answer.weight += step;
+    addScaled(this.embedding, standing.embedding, step);
+    this.words.add(slot, scaled);
+    this.priceBands[priceBand] = (this.priceBands[priceBand] as number) + scaled;
+    this.eagerness += scaled;
   }
 }

@@ -1,5 +1,5 @@
 import type { CatalogIndex } from '../index/catalog-index';
-import type { Term } from '../index/content';
+import type { Term } from '../index/lists';
 import type { Slot } from '../slots';
 
 const FEWEST_LIKES = 3;

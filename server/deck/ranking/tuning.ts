@@ -20,7 +20,8 @@ export const tuning = {
   noisePerVariance: 0.5,
   /** The bonus for a card whose answer would teach much. */
   curiosity: 0.35,
-  roughCuriosity: 0.2,
+  passes: 3,
+  planPasses: 0,
   /** The app asks again after five swipes at most, so only a page's first cards are worth care. */
   carefulCards: 5,
   finalists: 10,

@@ -1,4 +1,5 @@
-import { NO_CATEGORY, type Content, type Term } from '../index/content';
+import { NO_CATEGORY, type Content } from '../index/content';
+import type { Term } from '../index/lists';
 import type { Slot } from '../slots';
 
 export type Rule = (slot: Slot) => boolean;
@@ -63,8 +64,7 @@ export class Variety {
     this.categoryCounts.set(category, (this.categoryCounts.get(category) ?? 0) + 1);
   }
 
-  private readonly fitsTaste: Rule = (slot) =>
-    this.content.termsOf(slot).some((term) => this.leanings.themes.includes(term));
+  private readonly fitsTaste: Rule = (slot) => this.content.hasAnyOf(slot, this.leanings.themes);
 
   private readonly isNoTwin: Rule = (slot) =>
     this.row
