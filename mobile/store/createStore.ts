@@ -22,7 +22,7 @@ import { keepFresh } from './keepFresh';
 import { createDurableQueue } from './persistence/durableQueue';
 import { keepOnDevice, type Device } from './persistence/keepOnDevice';
 import { createPersistence } from './persistence/persistence';
-import type { QueueState } from './queue/queueSlice';
+import { selectWaitingChanges, type QueueState } from './queue/queueSlice';
 import { keepSending } from './queue/sender';
 import { connectionSlice } from './slices/connection';
 import { noticeRaised, noticesSlice } from './slices/notices';
@@ -66,9 +66,10 @@ export function createStore(services: Services): RunningStore {
   // redux-persist flushes from inside a reducer, where the store may not be read.
   let owner: string | null = null;
   const persistence = createPersistence(services.storage, () => owner);
-  const queue = createDurableQueue(services.storage, () =>
-    store.dispatch(noticeRaised('storageFailed')),
-  );
+  const queue = createDurableQueue(services.storage, () => {
+    const atRisk = selectWaitingChanges(store.getState()).length > 0;
+    if (atRisk) store.dispatch(noticeRaised('storageFailed'));
+  });
 
   const store: AppStore = configureStore({
     reducer: announcingOwner(
@@ -92,12 +93,14 @@ export function createStore(services: Services): RunningStore {
   });
 
   store.subscribe(() => (owner = selectOwner(store.getState())));
-  keepSending(listen, () => queue.recover(store.dispatch));
+  const { restored, flush, ...queueOnDevice } = keepOnDevice(store, listen, services, queue);
+  keepSending(listen, queueOnDevice);
   const stopRefreshing = keepFresh(store, listen, services);
 
   return {
     store,
-    ...keepOnDevice(store, listen, services, queue),
+    restored,
+    flush,
     stop() {
       stopRefreshing();
       listeners.clearListeners();

@@ -30,8 +30,8 @@ const compact = createTransform(
 
 export interface DurableQueue {
   reducer: Reducer<QueueState>;
-  /** Tries again to read what an earlier run left, if that has failed so far. */
-  recover(dispatch: Dispatch): Promise<void>;
+  /** Reads again what an earlier run left, if that has failed. False while it stays unread. */
+  recover(dispatch: Dispatch): Promise<boolean>;
 }
 
 export function createDurableQueue(
@@ -74,6 +74,7 @@ export function createDurableQueue(
     async recover(dispatch) {
       if (unread) recovery ??= rehydrate(dispatch);
       await recovery;
+      return !unread;
     },
   };
 }

@@ -6,8 +6,7 @@ import type { Services } from '@/services/services';
 import { api } from '../api/api';
 import { copiesRestored } from '../copies/copiesSlice';
 import type { AppStore, Listen } from '../createStore';
-import { changesQueued, selectWaitingChanges } from '../queue/queueSlice';
-import { sendingRested } from '../queue/sender';
+import { changesQueued, sendingRested } from '../queue/queueSlice';
 import { preferencesChanged } from '../slices/preferences';
 import {
   deviceRestored,
@@ -19,7 +18,7 @@ import {
 import { createCopyStorage } from './copyStorage';
 import type { DurableQueue } from './durableQueue';
 
-const COPIES_PAUSE_MS = 300;
+const COPIES_PAUSE_MS = 500;
 
 /** Copies and the login can be had again from the server, so losing a write costs no data. */
 const tolerated = (): null => null;
@@ -31,12 +30,17 @@ export interface Device {
   flush(): Promise<void>;
 }
 
+export interface QueueOnDevice {
+  recoverQueue(): Promise<boolean>;
+  flushSlices(): Promise<void>;
+}
+
 export function keepOnDevice(
   store: AppStore,
   listen: Listen,
   { storage, vault }: Services,
   queue: DurableQueue,
-): Device {
+): Device & QueueOnDevice {
   const copyStorage = createCopyStorage(storage);
   let onRehydrated = (): void => undefined;
   const manual = { manualPersist: true } as PersistorOptions;
@@ -49,8 +53,10 @@ export function keepOnDevice(
   const writeCopies = (): Promise<unknown> =>
     inTurn(() => copyStorage.write(selectOwner(store.getState()), store.getState().copies.lists));
 
+  const recoverQueue = (): Promise<boolean> => queue.recover(store.dispatch);
+
   async function flushSlices(): Promise<void> {
-    await Promise.all([persistor.flush(), queue.recover(store.dispatch)]);
+    await recoverQueue();
     await persistor.flush();
   }
 
@@ -91,13 +97,11 @@ export function keepOnDevice(
       selectIsRestored(state) && state.copies.lists !== before.copies.lists,
     async effect(_action, listener) {
       listener.cancelActiveListeners();
-      // A copy that holds the last confirmed change is written before the queue forgets it.
-      if (selectWaitingChanges(listener.getState()).length > 0)
-        await listener.delay(COPIES_PAUSE_MS);
+      await listener.delay(COPIES_PAUSE_MS);
       await writeCopies();
     },
   });
   listen({ actionCreator: api.internalActions.onFocusLost, effect: flush });
 
-  return { restored: restore(), flush };
+  return { restored: restore(), flush, flushSlices, recoverQueue };
 }

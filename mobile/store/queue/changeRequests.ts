@@ -1,8 +1,9 @@
 import type { Reaction } from '@gift-discovery/domain/api/reactions';
 
 import { path, type Tag } from '../api/api';
+import type { ApiError } from '../api/apiError';
 import type { ApiRequest } from '../api/baseQuery';
-import type { Change } from './changes';
+import type { Change, QueuedChange } from './changes';
 
 /** Each of these requests has the same effect sent once or twice. */
 export function requestFor(change: Change): ApiRequest {
@@ -26,6 +27,12 @@ export function requestFor(change: Change): ApiRequest {
     case 'unwish':
       return { method: 'DELETE', url: path`/wishlist/${productId}` };
   }
+}
+
+/** A tag whose person was deleted meanwhile must not cost the favorite or its note. */
+export function salvage(change: QueuedChange, { code }: ApiError): QueuedChange | undefined {
+  const tagged = change.type === 'save' && Boolean(change.relationIds?.length);
+  return tagged && code === 'not_found' ? { ...change, relationIds: undefined } : undefined;
 }
 
 /** The lists where only the server knows what a confirmed change did. The rest need no refetch. */

@@ -15,9 +15,17 @@ export interface Outcome {
   change: QueuedChange;
 }
 
+interface Refusal extends Outcome {
+  code: ApiErrorCode;
+  /** What is worth sending in its place. */
+  instead?: QueuedChange;
+}
+
 export const changesQueued = createAction<{ user: User; changes: QueuedChange[] }>('queue/queued');
 export const changeConfirmed = createAction<Outcome>('queue/confirmed');
-export const changeRefused = createAction<Outcome & { code: ApiErrorCode }>('queue/refused');
+export const changeRefused = createAction<Refusal>('queue/refused');
+/** The queue is empty, or its first change cannot be sent for now. */
+export const sendingRested = createAction('queue/sendingRested');
 
 function edit(
   state: QueueState,
@@ -40,7 +48,10 @@ export function queueReducer(
   }
   if (changeConfirmed.match(action) || changeRefused.match(action)) {
     const { user, change } = action.payload;
-    return edit(state, user.id, (waiting) => waiting.filter((other) => other !== change));
+    const instead = (changeRefused.match(action) && action.payload.instead) || [];
+    return edit(state, user.id, (waiting) =>
+      waiting.flatMap((one) => (one === change ? instead : one)),
+    );
   }
   if (ownerChanged.match(action) && action.payload) {
     const { id, dataEpoch } = action.payload;

@@ -5,53 +5,83 @@ import type { ApiError } from '../api/apiError';
 import { baseQuery } from '../api/baseQuery';
 import type { AppThunk, Listen, ListenerApi } from '../createStore';
 import { nextAction } from '../nextAction';
+import type { QueueOnDevice } from '../persistence/keepOnDevice';
 import { deviceRestored, selectIsRestored, selectUser, signedIn } from '../slices/session';
-import { listsInDoubt, requestFor } from './changeRequests';
-import { changeConfirmed, changeRefused, changesQueued, selectWaitingChanges } from './queueSlice';
+import { listsInDoubt, requestFor, salvage } from './changeRequests';
+import {
+  changeConfirmed,
+  changeRefused,
+  changesQueued,
+  selectWaitingChanges,
+  sendingRested,
+} from './queueSlice';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 60_000;
+/** How often new changes wait for older ones that could not be read, before they go first. */
+const READ_ATTEMPTS = 3;
 
-export const sendRequested = createAction('queue/sendRequested');
-/** The queue is empty, or its first change cannot be sent for now. */
-export const sendingRested = createAction('queue/sendingRested');
+/** A refusal often means that another device deleted something. */
+const DOUBTED_AFTER_REFUSAL: Tag[] = ['me', 'events', 'relations', 'memberships'];
+
+const sendRequested = createAction('queue/sendRequested');
 
 const { onOnline, onFocus } = api.internalActions;
 const worthTryingNow = isAnyOf(sendRequested, signedIn, onOnline, onFocus);
+
+type HoldUp = Pick<ApiError, 'retryAfterSeconds'> & { madeProgress?: boolean };
 
 function mayPassLater({ status }: ApiError): boolean {
   return status === null || status >= 500 || [401, 408, 429].includes(status);
 }
 
-function pauseAfter(failures: number, { retryAfterSeconds = 0 }: ApiError): number {
+function pauseAfter(failures: number, { retryAfterSeconds = 0 }: HoldUp): number {
   const backOff = Math.min(FIRST_PAUSE_MS * 2 ** failures, LONGEST_PAUSE_MS);
   // The jitter keeps every phone from returning to a recovering server at once.
   return Math.max(backOff * (0.5 + Math.random() / 2), retryAfterSeconds * 1000);
 }
 
-/** Sends in order until the queue is empty, or returns the failure that holds it up. */
-async function sendInOrder(listener: ListenerApi, inDoubt: Set<Tag>): Promise<ApiError | null> {
+/** Sends in order until the queue is empty, or returns what holds it up. */
+async function sendInOrder(listener: ListenerApi, device: QueueOnDevice): Promise<HoldUp | null> {
   const { dispatch, getState } = listener;
-  for (;;) {
+  const inDoubt = new Set<Tag>();
+  const maybeStillStored = new Set<string>();
+  let holdUp: HoldUp | null = null;
+  let madeProgress = false;
+
+  while (!holdUp) {
     const user = selectUser(getState());
     const [change] = selectWaitingChanges(getState());
-    if (!user || !change) return null;
+    if (!user || !change) break;
+
+    // After a crash, sending a product's last change again is harmless. Its last few, it is not.
+    if (maybeStillStored.has(change.productId)) {
+      await listener.pause(device.flushSlices());
+      maybeStillStored.clear();
+      continue;
+    }
 
     const request = { ...requestFor(change), epoch: change.epoch };
     const { data, error } = await listener.pause(baseQuery(request, listener));
-    if (!error) {
-      dispatch(changeConfirmed({ user, change }));
-      listsInDoubt(change, data).forEach((tag) => inDoubt.add(tag));
-    } else if (!mayPassLater(error)) {
-      dispatch(changeRefused({ user, change, code: error.code }));
-      for (const tag of ['me', 'events', 'relations', 'memberships'] as const) inDoubt.add(tag);
-    } else if (error.code !== 'cancelled') {
-      return error;
+    if (error && mayPassLater(error)) {
+      if (error.code !== 'cancelled') holdUp = { ...error, madeProgress };
+      continue;
     }
+    if (error) {
+      dispatch(changeRefused({ user, change, code: error.code, instead: salvage(change, error) }));
+    } else {
+      dispatch(changeConfirmed({ user, change }));
+    }
+    (error ? DOUBTED_AFTER_REFUSAL : listsInDoubt(change, data)).forEach((tag) => inDoubt.add(tag));
+    maybeStillStored.add(change.productId);
+    madeProgress = true;
   }
+
+  if (inDoubt.size > 0) dispatch(api.util.invalidateTags([...inDoubt]));
+  return holdUp;
 }
 
-export function keepSending(listen: Listen, beforeSending: () => Promise<void>): void {
+export function keepSending(listen: Listen, device: QueueOnDevice): void {
   let sending = false;
   const mayHaveWork = isAnyOf(changesQueued, deviceRestored, worthTryingNow);
 
@@ -59,24 +89,21 @@ export function keepSending(listen: Listen, beforeSending: () => Promise<void>):
     predicate: (action, state) => !sending && selectIsRestored(state) && mayHaveWork(action),
     async effect(_action, listener) {
       sending = true;
-      const inDoubt = new Set<Tag>();
       try {
         let failures = 0;
+        let holdUp: HoldUp | null;
         do {
-          await listener.pause(beforeSending());
-          const waiting = selectWaitingChanges(listener.getState())[0];
-          const failure = await sendInOrder(listener, inDoubt);
-          if (!failure) continue;
-          if (selectWaitingChanges(listener.getState())[0] !== waiting) failures = 0;
-          const pause = listener.condition(worthTryingNow, pauseAfter(failures++, failure));
+          const whole = await listener.pause(device.recoverQueue());
+          holdUp = whole || failures >= READ_ATTEMPTS ? await sendInOrder(listener, device) : {};
+          if (holdUp?.madeProgress) failures = 0;
+          const pause =
+            holdUp && listener.condition(worthTryingNow, pauseAfter(failures++, holdUp));
           listener.dispatch(sendingRested());
           await pause;
-        } while (selectWaitingChanges(listener.getState()).length > 0);
+        } while (holdUp || selectWaitingChanges(listener.getState()).length > 0);
       } finally {
         sending = false;
       }
-      if (inDoubt.size > 0) listener.dispatch(api.util.invalidateTags([...inDoubt]));
-      listener.dispatch(sendingRested());
     },
   });
 }
