@@ -8,12 +8,13 @@ import { listsApi } from '@/store/api/listsApi';
 import { relationsApi } from '@/store/api/relationsApi';
 import { reservationsApi } from '@/store/api/reservationsApi';
 import { suggestionsApi } from '@/store/api/suggestionsApi';
+import { accessEnded } from '@/store/api/listQuery';
 import type { ListName, Lists } from '@/store/copies/lists';
 import { selectList } from '@/store/copies/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasProfile } from '@/store/slices/session';
 
-const POLL_MS = 5000;
+const POLL_MS = 4000;
 
 const endpoints = {
   ...listsApi.endpoints,
@@ -77,9 +78,15 @@ function useEndpoint(
   poll: boolean,
 ): { failure: ApiErrorCode | null; refetch(): Promise<unknown> } {
   'use no memo'; // The hook is picked at run time, which React Compiler cannot follow.
-  return endpoint.useQuery(id, {
-    pollingInterval: poll ? POLL_MS : 0,
-    skipPollingIfUnfocused: true,
+  const query = endpoint.useQuery(id, {
     selectFromResult: ({ error }) => ({ failure: error ? errorCodeOf(error) : null }),
   });
+  const polling = poll && id !== skipToken && !accessEnded(query.failure);
+  endpoint.useQuerySubscription(polling ? id : skipToken, {
+    pollingInterval: POLL_MS,
+    skipPollingIfUnfocused: true,
+    // Whoever starts watching a list should not wait for the first poll.
+    refetchOnMountOrArgChange: true,
+  });
+  return query;
 }

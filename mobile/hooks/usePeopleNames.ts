@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { selectList } from '@/store/copies/selectors';
 import { useAppSelector } from '@/store/hooks';
+import { joinNames } from '@/utils/joinNames';
 
 /** Gives "Léa, Tom and Anne" for their ids, or an empty text for nobody. */
 export function usePeopleNames(): (relationIds: string[]) => string {
@@ -10,7 +11,6 @@ export function usePeopleNames(): (relationIds: string[]) => string {
 
   return (relationIds) => {
     const names = relationIds.flatMap((id) => relations?.find((one) => one.id === id)?.name ?? []);
-    const last = names.pop() ?? '';
-    return names.length === 0 ? last : t('favorites.and', { first: names.join(', '), last });
+    return joinNames(t, names);
   };
 }

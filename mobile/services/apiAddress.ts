@@ -6,5 +6,4 @@ function developmentAddress(): string {
 }
 
 /** In development the API runs on the computer that serves the bundle. */
-export const apiAddress: string =
-  process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || developmentAddress();
+export const apiAddress: string = Constants.expoConfig?.extra?.apiAddress ?? developmentAddress();

@@ -93,14 +93,12 @@ export function createStore(services: Services): RunningStore {
   });
 
   store.subscribe(() => (owner = selectOwner(store.getState())));
-  const { restored, flush, ...queueOnDevice } = keepOnDevice(store, listen, services, queue);
-  keepSending(listen, queueOnDevice);
+  keepSending(listen, queue);
   const stopRefreshing = keepFresh(store, listen, services);
 
   return {
     store,
-    restored,
-    flush,
+    ...keepOnDevice(store, listen, services, persistence),
     stop() {
       stopRefreshing();
       listeners.clearListeners();

@@ -9,8 +9,8 @@ import { listsApi } from './api/listsApi';
 import { relationsApi } from './api/relationsApi';
 import { reservationsApi } from './api/reservationsApi';
 import { copyReceived } from './copies/copiesSlice';
-import type { ListData } from './copies/lists';
 import type { AppDispatch, AppStore, Listen, RootState } from './createStore';
+import { productsIn } from './knownProduct';
 import { connectionChanged, selectIsOnline } from './slices/connection';
 import { selectPreferences } from './slices/preferences';
 import { selectHasProfile, selectIsRestored, selectOwner, selectUser } from './slices/session';
@@ -39,13 +39,6 @@ function tagsAbout(message: PushMessage): (Tag | { type: Tag; id: string })[] {
     case 'sharedList':
       return [{ type: 'sharedList', id: message.token }, 'memberships', 'reservations'];
   }
-}
-
-function picturesOf(data: ListData): string[] {
-  const items = Array.isArray(data) ? data : [...data.items, ...data.suggestions];
-  return items
-    .slice(0, PICTURES_PER_LIST)
-    .flatMap((item) => ('product' in item ? [item.product.imageUrl] : []));
 }
 
 /** Decides when the app asks the server again. Returns the function that stops it. */
@@ -97,7 +90,12 @@ export function keepFresh(
   });
   listen({
     actionCreator: copyReceived,
-    effect: ({ payload }) => pictures.keep(picturesOf(payload.data)),
+    effect: ({ payload }) =>
+      pictures.keep(
+        productsIn(payload.data)
+          .slice(0, PICTURES_PER_LIST)
+          .map(({ imageUrl }) => imageUrl),
+      ),
   });
 
   const subscriptions = [

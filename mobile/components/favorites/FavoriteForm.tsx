@@ -2,7 +2,7 @@ import type { Favorite } from '@gift-discovery/domain/api/favorites';
 import { noteSchema, relationIdsSchema } from '@gift-discovery/domain/api/fields';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -33,11 +33,11 @@ export function FavoriteForm({ favorite, onClose }: FavoriteFormProps): ReactNod
   const edits = useFavoriteEdits();
   const isAvailable = useIsAvailable();
   const { product, note, relationIds } = favorite;
-  const { control, handleSubmit, formState } = useZodForm(formSchema, {
+  const { control, handleSubmit } = useZodForm(formSchema, {
     note: note ?? '',
     relationIds,
   });
-  const { isDirty, dirtyFields } = formState;
+  const { isDirty, dirtyFields } = useFormState({ control });
   const people = useController({ control, name: 'relationIds' }).field;
 
   /** Sends only what was edited, which leaves the rest as another device may have set it. */

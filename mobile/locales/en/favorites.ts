@@ -4,7 +4,6 @@ export const favorites = {
   search: 'Search favorites',
   all: 'All',
   forMe: 'For me',
-  and: '{{first}} and {{last}}',
   save: { product: 'Save {{title}}', edit: 'Saved: {{title}}' },
   wish: { add: 'Wish for it', done: 'On my wishlist' },
   toast: {

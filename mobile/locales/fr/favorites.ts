@@ -6,7 +6,6 @@ export const favorites: typeof english = {
   search: 'Rechercher un favori',
   all: 'Tous',
   forMe: 'Pour moi',
-  and: '{{first}} et {{last}}',
   save: {
     product: 'Enregistrer {{title}}',
     edit: 'Enregistré : {{title}}',

@@ -6,7 +6,6 @@ export const favorites: typeof english = {
   search: 'Zoek een favoriet',
   all: 'Alle',
   forMe: 'Voor mij',
-  and: '{{first}} en {{last}}',
   save: {
     product: '{{title}} bewaren',
     edit: 'Bewaard: {{title}}',

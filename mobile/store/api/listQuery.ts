@@ -9,10 +9,12 @@ import {
   type CopiesState,
 } from '../copies/copiesSlice';
 import { listKey, type ListData, type ListName } from '../copies/lists';
-import type { ApiError } from './apiError';
+import type { ApiError, ApiErrorCode } from './apiError';
 import { baseQuery, NOT_MODIFIED, type ApiAnswer, type ApiRequest } from './baseQuery';
 
-const ACCESS_ENDED = ['not_found', 'invite_invalid', 'join_required'];
+export function accessEnded(code: ApiErrorCode | null): boolean {
+  return code === 'not_found' || code === 'invite_invalid' || code === 'join_required';
+}
 
 interface ListQuery<Id> {
   queryFn(id: Id, caller: BaseQueryApi): Promise<{ data: null } | { error: ApiError }>;
@@ -49,7 +51,7 @@ export function listQuery<Id extends string | null | undefined = undefined>(
       const { data, error, meta } = await fetchList(request, caller);
 
       if (error?.code === 'cancelled') return { error };
-      if (error && ACCESS_ENDED.includes(error.code)) caller.dispatch(copyDropped(key));
+      if (error && accessEnded(error.code)) caller.dispatch(copyDropped(key));
       else if (error || meta?.status === NOT_MODIFIED) caller.dispatch(copyRequestEnded(key));
       else caller.dispatch(copyReceived({ key, data: data as ListData, etag: meta?.etag }));
       return error ? { error } : { data: null };

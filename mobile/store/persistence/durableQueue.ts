@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/services/services';
 
 import type { QueuedChange } from '../queue/changes';
 import { queueReducer, withStoredQueue, type QueueState } from '../queue/queueSlice';
-import { neverOverwritingUnread, persisted } from './persistence';
+import { flushSlice, neverOverwritingUnread, persisted } from './persistence';
 
 const KEY = 'queue';
 const PRODUCT_CHARACTERS = 300_000;
@@ -32,6 +32,7 @@ export interface DurableQueue {
   reducer: Reducer<QueueState>;
   /** Reads again what an earlier run left, if that has failed. False while it stays unread. */
   recover(dispatch: Dispatch): Promise<boolean>;
+  flush(dispatch: Dispatch): Promise<void>;
 }
 
 export function createDurableQueue(
@@ -69,12 +70,18 @@ export function createDurableQueue(
     recovery = null;
   }
 
+  async function recover(dispatch: Dispatch): Promise<boolean> {
+    if (unread) recovery ??= rehydrate(dispatch);
+    await recovery;
+    return !unread;
+  }
+
   return {
     reducer: persisted(queueReducer, config),
-    async recover(dispatch) {
-      if (unread) recovery ??= rehydrate(dispatch);
-      await recovery;
-      return !unread;
+    recover,
+    async flush(dispatch) {
+      await recover(dispatch);
+      await flushSlice(dispatch, KEY);
     },
   };
 }

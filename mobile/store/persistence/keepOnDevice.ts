@@ -1,4 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { persistStore, type PersistorOptions } from 'redux-persist';
 
 import type { Services } from '@/services/services';
@@ -6,7 +5,6 @@ import type { Services } from '@/services/services';
 import { api } from '../api/api';
 import { copiesRestored } from '../copies/copiesSlice';
 import type { AppStore, Listen } from '../createStore';
-import { changesQueued, sendingRested } from '../queue/queueSlice';
 import { preferencesChanged } from '../slices/preferences';
 import {
   deviceRestored,
@@ -16,7 +14,7 @@ import {
   signedIn,
 } from '../slices/session';
 import { createCopyStorage } from './copyStorage';
-import type { DurableQueue } from './durableQueue';
+import type { Persistence } from './persistence';
 
 const COPIES_PAUSE_MS = 500;
 
@@ -30,17 +28,12 @@ export interface Device {
   flush(): Promise<void>;
 }
 
-export interface QueueOnDevice {
-  recoverQueue(): Promise<boolean>;
-  flushSlices(): Promise<void>;
-}
-
 export function keepOnDevice(
   store: AppStore,
   listen: Listen,
   { storage, vault }: Services,
-  queue: DurableQueue,
-): Device & QueueOnDevice {
+  persistence: Persistence,
+): Device {
   const copyStorage = createCopyStorage(storage);
   let onRehydrated = (): void => undefined;
   const manual = { manualPersist: true } as PersistorOptions;
@@ -53,15 +46,8 @@ export function keepOnDevice(
   const writeCopies = (): Promise<unknown> =>
     inTurn(() => copyStorage.write(selectOwner(store.getState()), store.getState().copies.lists));
 
-  const recoverQueue = (): Promise<boolean> => queue.recover(store.dispatch);
-
-  async function flushSlices(): Promise<void> {
-    await recoverQueue();
-    await persistor.flush();
-  }
-
   async function flush(): Promise<void> {
-    await Promise.all([flushSlices(), writeCopies()]);
+    await Promise.all([persistor.flush(), writeCopies()]);
   }
 
   async function restore(): Promise<void> {
@@ -79,9 +65,11 @@ export function keepOnDevice(
     store.dispatch(deviceRestored());
   }
 
+  listen({ actionCreator: preferencesChanged, effect: () => void persistor.flush() });
   listen({
-    matcher: isAnyOf(changesQueued, sendingRested, preferencesChanged),
-    effect: flushSlices,
+    predicate: (_action, state, before) =>
+      selectIsRestored(state) && selectOwner(state) !== selectOwner(before),
+    effect: () => void persistence.forgetAccount().catch(tolerated),
   });
   listen({
     predicate: (_action, state, before) =>
@@ -103,5 +91,5 @@ export function keepOnDevice(
   });
   listen({ actionCreator: api.internalActions.onFocusLost, effect: flush });
 
-  return { restored: restore(), flush, flushSlices, recoverQueue };
+  return { restored: restore(), flush };
 }

@@ -5,7 +5,7 @@ import type { ApiError } from '../api/apiError';
 import { baseQuery } from '../api/baseQuery';
 import type { AppThunk, Listen, ListenerApi } from '../createStore';
 import { nextAction } from '../nextAction';
-import type { QueueOnDevice } from '../persistence/keepOnDevice';
+import type { DurableQueue } from '../persistence/durableQueue';
 import { deviceRestored, selectIsRestored, selectUser, signedIn } from '../slices/session';
 import { listsInDoubt, requestFor, salvage } from './changeRequests';
 import {
@@ -42,7 +42,7 @@ function pauseAfter(failures: number, { retryAfterSeconds = 0 }: HoldUp): number
 }
 
 /** Sends in order until the queue is empty, or returns what holds it up. */
-async function sendInOrder(listener: ListenerApi, device: QueueOnDevice): Promise<HoldUp | null> {
+async function sendInOrder(listener: ListenerApi, queue: DurableQueue): Promise<HoldUp | null> {
   const { dispatch, getState } = listener;
   const inDoubt = new Set<Tag>();
   const maybeStillStored = new Set<string>();
@@ -56,7 +56,7 @@ async function sendInOrder(listener: ListenerApi, device: QueueOnDevice): Promis
 
     // After a crash, sending a product's last change again is harmless. Its last few, it is not.
     if (maybeStillStored.has(change.productId)) {
-      await listener.pause(device.flushSlices());
+      await listener.pause(queue.flush(dispatch));
       maybeStillStored.clear();
       continue;
     }
@@ -81,10 +81,14 @@ async function sendInOrder(listener: ListenerApi, device: QueueOnDevice): Promis
   return holdUp;
 }
 
-export function keepSending(listen: Listen, device: QueueOnDevice): void {
+export function keepSending(listen: Listen, queue: DurableQueue): void {
   let sending = false;
   const mayHaveWork = isAnyOf(changesQueued, deviceRestored, worthTryingNow);
 
+  listen({
+    matcher: isAnyOf(changesQueued, sendingRested),
+    effect: (_action, { dispatch }) => queue.flush(dispatch),
+  });
   listen({
     predicate: (action, state) => !sending && selectIsRestored(state) && mayHaveWork(action),
     async effect(_action, listener) {
@@ -93,8 +97,8 @@ export function keepSending(listen: Listen, device: QueueOnDevice): void {
         let failures = 0;
         let holdUp: HoldUp | null;
         do {
-          const whole = await listener.pause(device.recoverQueue());
-          holdUp = whole || failures >= READ_ATTEMPTS ? await sendInOrder(listener, device) : {};
+          const whole = await listener.pause(queue.recover(listener.dispatch));
+          holdUp = whole || failures >= READ_ATTEMPTS ? await sendInOrder(listener, queue) : {};
           if (holdUp?.madeProgress) failures = 0;
           const pause =
             holdUp && listener.condition(worthTryingNow, pauseAfter(failures++, holdUp));
