@@ -12,6 +12,7 @@ import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
 import { useDraftId } from '@/hooks/useDraftId';
 import { useEventForm } from '@/hooks/useEventForm';
+import { useSubmit } from '@/hooks/useSubmit';
 import {
   useCreateEventMutation,
   useDeleteEventMutation,
@@ -47,20 +48,20 @@ export function EventFormPage({
   const [update, change] = useUpdateEventMutation();
   const [remove, removal] = useDeleteEventMutation();
   const [isConfirming, setConfirming] = useState(false);
-  const saving = event ? change : creation;
-  const isLeaving = [saving, removal].some(({ isLoading, isSuccess }) => isLoading || isSuccess);
+  const isLeaving = [creation, change, removal].some(
+    ({ isLoading, isSuccess }) => isLoading || isSuccess,
+  );
 
-  const save = form.handleSubmit(async (values) => {
+  const { submit, busy, error } = useSubmit(form, async (values) => {
     // Someone may have been deleted on another device since the form opened.
     const relationIds = linkedPeople(values.relationIds, relations).map(({ id }) => id);
     const fields = { ...values, relationIds, id: event?.id ?? draftId };
-    const { data } = await (event ? update(fields) : create(fields));
-    if (data) onSaved(data);
+    onSaved(await (event ? update(fields) : create(fields)).unwrap());
   });
 
   async function confirmDeletion(id: string): Promise<void> {
-    const { error } = await remove(id);
-    if (!error) onDeleted();
+    const outcome = await remove(id);
+    if (!outcome.error) onDeleted();
   }
 
   return (
@@ -69,8 +70,8 @@ export function EventFormPage({
       contentStyle={{ gap: space.lg }}
       footer={
         <>
-          <FormError error={saving.error} />
-          <Button label={t('common.save')} busy={saving.isLoading} onPress={save} />
+          <FormError error={error} />
+          <Button label={t('common.save')} busy={busy} onPress={submit} />
         </>
       }
     >

@@ -11,6 +11,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useDraftId } from '@/hooks/useDraftId';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
   useCreateRelationMutation,
@@ -37,22 +38,21 @@ export function RelationSheet({
 }: RelationSheetProps): ReactNode {
   const { t } = useTranslation();
   const draftId = useDraftId();
-  const { control, handleSubmit } = useZodForm(relationInputSchema, {
+  const form = useZodForm(relationInputSchema, {
     name: relation?.name ?? '',
     relationship: relation?.relationship ?? likelyRelationship,
     birthday: relation?.birthday ?? null,
   });
+  const { control } = form;
   const { isDirty } = useFormState({ control });
   const birthday = useController({ control, name: 'birthday' });
-  const [create, creation] = useCreateRelationMutation();
-  const [update, change] = useUpdateRelationMutation();
-  const saving = relation ? change : creation;
+  const [create] = useCreateRelationMutation();
+  const [update] = useUpdateRelationMutation();
 
-  const save = handleSubmit(async (values) => {
+  const { submit, busy, error } = useSubmit(form, async (values) => {
     const fields = { ...values, id: relation?.id ?? draftId };
-    const { data } = await (relation ? update(fields) : create(fields));
-    if (!data) return;
-    onSaved?.(data);
+    const saved = await (relation ? update(fields) : create(fields)).unwrap();
+    onSaved?.(saved);
     onClose();
   });
 
@@ -64,8 +64,8 @@ export function RelationSheet({
       onClose={onClose}
       footer={
         <>
-          <FormError error={saving.error} />
-          <Button label={t('common.save')} busy={saving.isLoading} onPress={save} />
+          <FormError error={error} />
+          <Button label={t('common.save')} busy={busy} onPress={submit} />
           {relation && <DeleteButton relation={relation} onDeleted={onClose} />}
         </>
       }
