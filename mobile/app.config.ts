@@ -3,10 +3,9 @@ import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { firebaseFiles } from './firebaseFiles';
 
-const { PUBLIC_URL, APP_ID, APPLE_TEAM_ID, BUILD_NUMBER } = process.env;
-const appId = APP_ID || 'com.giftdiscovery.app';
-const build = Number(BUILD_NUMBER || 1);
-const server = PUBLIC_URL ? new URL(PUBLIC_URL) : undefined;
+const appId = process.env.APP_ID || 'com.giftdiscovery.app';
+const build = Number(process.env.BUILD_NUMBER || 1);
+const server = process.env.PUBLIC_URL ? new URL(process.env.PUBLIC_URL) : undefined;
 /** Phones hand only https links to an app. */
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
 
@@ -59,7 +58,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(build),
-    appleTeamId: APPLE_TEAM_ID || undefined,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     googleServicesFile: firebaseFiles?.ios,
     config: { usesNonExemptEncryption: false },
