@@ -14,8 +14,8 @@ export interface Standing {
   spread: number;
   /** Products that are liked together point the same way. Empty when nothing is known. */
   embedding: Vector;
-  /** The part of `spread`, squared, that the embedding accounts for. */
-  embeddedVariance: number;
+  /** Its covariance with itself, as `Taste` reckons it. */
+  variance: number;
   isPopular: boolean;
 }
 
@@ -45,8 +45,9 @@ function standingOf(
   const share = (likes + tuning.priorLikes) / (tastes + tuning.priorTastes);
   const likeRate = approval * share;
   const spread = Math.sqrt(likeRate * (1 - likeRate) + tuning.leastVariance);
-  const embeddedVariance = dot(embedding, embedding);
-  return { likeRate, spread, embedding, embeddedVariance, isPopular: false };
+  const ownWeight = tuning.wordsWeight + tuning.priceWeight + tuning.eagernessWeight;
+  const variance = dot(embedding, embedding) + ownWeight * spread ** 2;
+  return { likeRate, spread, embedding, variance, isPopular: false };
 }
 
 export function emptyCrowd(): Crowd {

@@ -1,4 +1,3 @@
-import { best } from '../best';
 import type { Slot } from '../slots';
 import type { Lists, Term } from './lists';
 
@@ -42,6 +41,10 @@ export class Blend {
 
   /** The terms that speak most for a product, the strongest first. */
   leadingTerms(count: number): Term[] {
-    return best(this.used, count, (term) => this.weights[term] as number, 0);
+    const weightOf = (term: Term): number => this.weights[term] as number;
+    return this.used
+      .filter((term) => weightOf(term) > 0)
+      .sort((one, other) => weightOf(other) - weightOf(one))
+      .slice(0, count);
   }
 }

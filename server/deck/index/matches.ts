@@ -18,7 +18,7 @@ export class Matches {
   }
 
   drop(slots: readonly Slot[]): void {
-    for (const slot of slots) this.take(slot);
+    for (const slot of slots) if (slot < this.size) this.slots.remove(slot);
   }
 
   /** Takes up to `count` of the slots given, in their order. */

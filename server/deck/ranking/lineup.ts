@@ -1,5 +1,5 @@
 import { scatter } from '../vectors';
-import { varianceOf, type Taste, type Traits } from './taste';
+import type { Taste, Traits } from './taste';
 import { tuning } from './tuning';
 import type { Rule } from './variety';
 
@@ -14,7 +14,7 @@ export interface Candidate {
 
 const TIE_BREAK = 1e-5;
 
-/** The candidates for a page, best first. */
+/** The candidates for a page, from which its cards are taken one by one. */
 export class Lineup {
   private readonly candidates: Candidate[];
 
@@ -25,7 +25,7 @@ export class Lineup {
   ) {
     this.candidates = products.map((product) => {
       const { slot, standing } = product;
-      const curiosity = tuning.curiosity * Math.sqrt(varianceOf(standing));
+      const curiosity = tuning.curiosity * Math.sqrt(standing.variance);
       const appeal = standing.likeRate + curiosity + TIE_BREAK * scatter(seed + slot);
       const lift = taste.liftOf(product);
       return { product, lift, appeal, score: appeal + lift };
@@ -43,7 +43,6 @@ export class Lineup {
     }
     const winner = this.take(finalists.sort((one, other) => other.score - one.score));
     if (winner) this.taste.learn(winner.product, 0);
-    this.taste.settle(tuning.planPasses);
     return winner;
   }
 

@@ -40,7 +40,7 @@ export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage
   const taste = new Taste(knowledge);
   for (const [slot, liking] of likings) taste.learn(traits(slot), liking);
   for (const slot of ahead) taste.learn(traits(slot), 0);
-  taste.settle(tuning.passes);
+  taste.settle();
   const themes = themesOf(index, liked, passed);
 
   const shift = scatter(seed);

@@ -15,6 +15,7 @@ export interface Knowledge {
 export interface Traits {
   slot: Slot;
   standing: Standing;
+  /** One per doubling of the price. */
   priceBand: number;
 }
 
@@ -27,12 +28,6 @@ interface Answer {
 export function traitsOf({ index, crowd }: Knowledge, slot: Slot): Traits {
   const standing = crowd.standings.get(slot) ?? crowd.unknown;
   return { slot, standing, priceBand: 32 - Math.clz32(index.shelves.priceOf(slot)) };
-}
-
-/** A product's covariance with itself: how unsure its like rate is for any one recipient. */
-export function varianceOf({ spread, embeddedVariance }: Standing): number {
-  const { wordsWeight, priceWeight, eagernessWeight } = tuning;
-  return embeddedVariance + (wordsWeight + priceWeight + eagernessWeight) * spread * spread;
 }
 
 /**
@@ -57,9 +52,11 @@ export class Taste {
     this.fit(answer);
   }
 
-  /** Fitting one answer disturbs the others. Each pass over them comes closer to fitting all. */
-  settle(passes: number): void {
-    for (let pass = 0; pass < passes; pass++) for (const answer of this.answers) this.fit(answer);
+  /** Fitting one answer disturbs the others. Each round over them comes closer to fitting all. */
+  settle(rounds = tuning.settlingRounds): void {
+    for (let round = 0; round < rounds; round++) {
+      for (const answer of this.answers) this.fit(answer);
+    }
   }
 
   /** What the answers add to a product's like rate. */
@@ -80,7 +77,7 @@ export class Taste {
     const { slot, standing, priceBand } = answer.product;
     const noise = tuning.noise + tuning.noisePerVariance * standing.spread * standing.spread;
     const explained = standing.likeRate + this.liftOf(answer.product) + noise * answer.weight;
-    const step = (answer.liking - explained) / (varianceOf(standing) + noise);
+    const step = (answer.liking - explained) / (standing.variance + noise);
     const scaled = step * standing.spread;
     answer.weight += step;
     addScaled(this.embedding, standing.embedding, step);

@@ -12,22 +12,22 @@ export const tuning = {
   /** How far it carries to products at about the same price. */
   priceWeight: 0.03,
   /** How far it carries to all products: some people simply like more cards. */
-  eagernessWeight: 0.15,
+  eagernessWeight: 0.05,
   /** Lets a taste lift products that nobody has liked yet. */
   leastVariance: 0.01,
   /** The part of a reaction that says nothing about other products. */
   noise: 0.04,
   noisePerVariance: 0.5,
-  /** The bonus for a card whose answer would teach much. */
-  curiosity: 0.35,
-  passes: 3,
-  planPasses: 0,
+  /** The bonus for a card whose answer would teach much, per standard deviation. */
+  curiosity: 0.4,
+  /** How often every answer is fitted again. More rounds found no more likes. */
+  settlingRounds: 3,
   /** The app asks again after five swipes at most, so only a page's first cards are worth care. */
   carefulCards: 5,
   finalists: 10,
   /** How many candidates come from each source. */
-  popularCandidates: 300,
+  popularCandidates: 240,
   leadingTerms: 8,
-  candidatesPerTerm: 20,
+  candidatesPerTerm: 14,
   spreadCandidates: 60,
 };
