@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { FavoriteSheet } from '@/components/favorites/FavoriteSheet';
+import { KeepLink } from '@/screens/KeepLink';
 import { ProfileSetup } from '@/screens/ProfileSetup';
 import { Welcome } from '@/screens/Welcome';
 import { useAppSelector } from '@/store/hooks';
@@ -43,11 +44,15 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Relations" component={laterScreens.Relations} />
           <Stack.Screen name="Occasions" component={laterScreens.Occasions} />
           <Stack.Screen name="Liked" component={laterScreens.Liked} />
-          <Stack.Screen name="SharedList" component={laterScreens.SharedList} />
           <Stack.Screen name="SharedWithMe" component={laterScreens.SharedWithMe} />
           <Stack.Screen name="GiftsToBuy" component={laterScreens.GiftsToBuy} />
         </Stack.Group>
       )}
+      <Stack.Screen
+        name="SharedList"
+        component={hasProfile ? laterScreens.SharedList : KeepLink}
+        layout={withFavoriteSheet}
+      />
       <Stack.Screen
         name="Privacy"
         component={laterScreens.Privacy}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { PendingLinkNotice } from '@/components/sharing/PendingLinkNotice';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
@@ -23,6 +24,7 @@ export function ProfileSetup(): ReactNode {
         </Text>
         <Text color="supporting">{t('account.setup.message')}</Text>
       </View>
+      <PendingLinkNotice />
       <ProfileFields control={control} />
       <View style={styles.actions}>
         <FormError error={error} />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CredentialsForm } from '@/components/account/CredentialsForm';
 import { WelcomeHero } from '@/components/account/WelcomeHero';
+import { PendingLinkNotice } from '@/components/sharing/PendingLinkNotice';
 import { KeyboardScroll } from '@/components/ui/keyboard';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +26,7 @@ export function Welcome({ navigation }: StackProps<'Welcome'>): ReactNode {
       {focused && <StatusBar style="light" />}
       <WelcomeHero />
       <View style={[styles.panel, { paddingBottom: bottom + space.md }]}>
+        <PendingLinkNotice />
         <CredentialsForm />
         <Tappable
           role="link"
