@@ -21,16 +21,20 @@ export function proposedTitle(
   if (!person || others.length > 0) return occasionName;
 
   const { name } = person;
-  const startsWithVowel = /^([aeiou]|y[^aeiou])/.test(foldText(name));
-  const owner = t(startsWithVowel ? 'occasions.owner_vowel' : 'occasions.owner', { name });
   // A `title_<occasion>` translation, where there is one, takes the place of the general pattern.
   const title = t('occasions.title', {
     context: occasion,
     occasion: occasionName,
     name,
-    owner,
+    owner: ownerPhrase(t, name),
   });
   return title.length > limits.titleLength ? occasionName : title;
+}
+
+/** "Léa’s", "de Léa" or "d’Inès". */
+export function ownerPhrase(t: TFunction, name: string): string {
+  const startsWithVowel = /^([aeiou]|y[^aeiou])/.test(foldText(name));
+  return t(startsWithVowel ? 'occasions.owner_vowel' : 'occasions.owner', { name });
 }
 
 export function customName(t: TFunction, custom: Custom): string {

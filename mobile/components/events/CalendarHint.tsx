@@ -47,12 +47,14 @@ function Hint({ entry, onPlan }: { entry: CalendarEntry; onPlan: () => void }): 
           <Text variant="label" weight="bold">
             {title}
           </Text>
-          <Text variant="label" color="supporting">
-            {`${capitalize(countdown)} · `}
+          <View style={styles.line}>
+            <Text variant="label" color="supporting">
+              {capitalize(countdown)}
+            </Text>
             <Text variant="label" weight="bold" color="amber">
               {t('occasions.plan.action')}
             </Text>
-          </Text>
+          </View>
         </View>
       </Tappable>
       <IconButton
@@ -76,4 +78,5 @@ const useStyles = themedStyles((colors) => ({
   },
   hint: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   words: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 }));

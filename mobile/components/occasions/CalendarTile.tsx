@@ -27,12 +27,9 @@ export function CalendarTile({ entry, onPress }: CalendarEntryProps): ReactNode 
     <Tappable label={label} onPress={() => onPress(entry)} style={styles.tile}>
       <View style={styles.top}>
         <OccasionTile occasion={entry.occasion} size={44} />
-        <View style={styles.facts}>
-          <Text variant="label" weight="bold">
-            {date}
-          </Text>
-          {entry.event && <Badge tone="green" label={t('occasions.planned')} />}
-        </View>
+        <Text variant="label" weight="bold">
+          {date}
+        </Text>
       </View>
       <View>
         <Text variant="label" weight="bold">
@@ -41,6 +38,14 @@ export function CalendarTile({ entry, onPress }: CalendarEntryProps): ReactNode 
         <Text variant="caption" weight="medium" color="amber">
           {countdown}
         </Text>
+        {entry.event && (
+          <Badge
+            tone="green"
+            icon="checkmark"
+            label={t('occasions.planned')}
+            style={styles.planned}
+          />
+        )}
       </View>
     </Tappable>
   );
@@ -65,5 +70,5 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     rowGap: space.xs,
   },
-  facts: { alignItems: 'flex-end', gap: space.xxs },
+  planned: { alignSelf: 'flex-start', marginTop: space.xs },
 }));

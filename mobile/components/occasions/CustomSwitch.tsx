@@ -3,8 +3,10 @@ import { occasions } from '@gift-discovery/domain/occasions';
 import { type Custom, customs } from '@gift-discovery/domain/vocabulary';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,6 +15,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { customName } from '@/utils/eventWording';
 
+/** On a narrower screen, or with larger text, the name would push the title aside. */
+const WIDTH_FOR_A_NAME = 375;
 const varyingFeasts = occasions.filter(variesByCustom);
 
 /** Chooses whose calendar to follow, and shows the dates that the choice decides. */
@@ -22,6 +26,10 @@ export function CustomSwitch(): ReactNode {
   const today = useToday();
   const [current, choose] = useCustom();
   const [isOpen, setOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const name = customName(t, current);
+  const label = t('occasions.custom.current', { custom: name });
+  const open = (): void => setOpen(true);
 
   function datesIn(custom: Custom): string {
     const lines = varyingFeasts.flatMap((feast) => {
@@ -33,12 +41,11 @@ export function CustomSwitch(): ReactNode {
 
   return (
     <>
-      <Chip
-        icon="location-outline"
-        label={customName(t, current)}
-        accessibilityLabel={t('occasions.custom.current', { custom: customName(t, current) })}
-        onPress={() => setOpen(true)}
-      />
+      {width / fontScale < WIDTH_FOR_A_NAME ? (
+        <IconButton icon="location-outline" color="brand" label={label} onPress={open} />
+      ) : (
+        <Chip icon="location-outline" label={name} accessibilityLabel={label} onPress={open} />
+      )}
       <Sheet
         open={isOpen}
         title={t('occasions.custom.label')}

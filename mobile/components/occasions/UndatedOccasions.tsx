@@ -2,7 +2,7 @@ import { undatedOccasions } from '@gift-discovery/domain/calendar';
 import type { Occasion } from '@gift-discovery/domain/occasions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tappable } from '@/components/ui/Tappable';
@@ -13,6 +13,9 @@ import { themedStyles } from '@/theme/useTheme';
 import { TILE_MARGIN } from './CalendarTile';
 import { OccasionTile } from './OccasionTile';
 
+/** Holds the longest word of any occasion's name. */
+const TILE_WIDTH = 108;
+
 export function UndatedOccasions({
   onPress,
 }: {
@@ -20,6 +23,7 @@ export function UndatedOccasions({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.section}>
       <SectionHeader title={t('occasions.anyTime')} />
@@ -29,7 +33,7 @@ export function UndatedOccasions({
             key={occasion}
             label={t(`occasions.names.${occasion}`)}
             onPress={() => onPress(occasion)}
-            style={styles.tile}
+            style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]}
           >
             <OccasionTile occasion={occasion} tone="accent" size={44} />
             <Text variant="label" weight="bold" center>
@@ -47,11 +51,10 @@ const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 100,
     maxWidth: '100%',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xxs,
     paddingVertical: space.lg,
     borderRadius: radius.tile,
     backgroundColor: colors.well,

@@ -11,6 +11,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/metrics';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface RelationCardProps {
   relation: Relation;
   ideaCount: number;
@@ -29,7 +31,7 @@ export function RelationCard({
   const ideas = t('events.relations.ideas', { count: ideaCount });
   const facts = [
     t(`common.relationships.${relationship}`),
-    birthday && format.day(`${LEAP_YEAR}-${birthday}`, 'dayMonth'),
+    birthday && format.day(`${LEAP_YEAR}-${birthday}`, 'dayMonth').replace(' ', NO_BREAK_SPACE),
   ];
 
   return (

@@ -33,7 +33,7 @@ export const occasions: typeof english = {
   title_retirement: 'Pensioen {{owner}}',
   owner: 'van {{name}}',
   owner_vowel: 'van {{name}}',
-  heading: 'Gelegenheden',
+  heading: 'Feestdagen',
   coming: 'Binnenkort',
   next: 'Eerstvolgende',
   anyTime: 'Het hele jaar door',
