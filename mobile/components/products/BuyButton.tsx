@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useBuy } from '@/hooks/useBuy';
 import { useIsAvailable } from '@/hooks/useIsAvailable';
 
-interface BuyButtonProps extends Pick<ButtonProps, 'variant' | 'compact' | 'style'> {
+interface BuyButtonProps extends Pick<ButtonProps, 'variant' | 'compact' | 'icon' | 'style'> {
   product: Product;
   /** Runs once, when the user comes back from the shop. */
   onReturn?: () => void;
@@ -21,8 +21,8 @@ export function BuyButton({ product, onReturn, ...look }: BuyButtonProps): React
     <Button
       variant="soft"
       compact
-      {...look}
       icon="bag-handle-outline"
+      {...look}
       label={t('deck.actions.buy')}
       accessibilityLabel={t('deck.buy.named', { title: product.title })}
       disabled={!available}
