@@ -60,7 +60,7 @@ export function dealer(db: Db, learner: Learner, rows: Rows): Deal {
       // The index may be seconds behind an import, and the row is not.
       if (!row || !passesFilters(row, filters)) return [];
       const reason = reasonOf(why, found, caller, viewer);
-      return [{ ...toProduct(row, viewer), reason, likedBy: likers?.get(slot) ?? [] }];
+      return [Object.assign(toProduct(row, viewer), { reason, likedBy: likers?.get(slot) ?? [] })];
     });
     return {
       items,

@@ -1,33 +1,41 @@
-import { and, gte, lt, max } from 'drizzle-orm';
+import { max, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { catalogRevision, products } from '../../db/schema/catalog';
 import type { Pace } from '../pace';
-import { productIdOf, slotOf } from '../slots';
+import { productIdOf, slotOf, type Slot } from '../slots';
 import { buildIndex, type CatalogIndex, type Indexable } from './catalog-index';
 
 const BATCH = 2000;
 
+/** As one JSON value, which parses several times faster than rows that hold arrays. */
+async function readBatch(db: Db, start: Slot, end: Slot): Promise<Indexable[]> {
+  const { rows } = await db.execute<{ batch: Indexable[] | null }>(sql`
+    select json_agg(product) as batch from (
+      select id::text, title, brand, category, price_cents as "priceCents", countries, occasions,
+        relationships, adults_only as "adultsOnly", active
+      from products
+      where id >= ${productIdOf(start)}::int and id < ${productIdOf(end)}::int
+      order by products.id
+    ) product`);
+  return rows[0]?.batch ?? [];
+}
+
+/** Postgres prepares the next batch while this one is indexed. */
 async function* readBatches(db: Db, size: number): AsyncGenerator<Indexable[]> {
-  for (let start = 0; start < size; start += BATCH) {
-    const end = Math.min(size, start + BATCH);
-    yield db
-      .select({
-        id: products.id,
-        title: products.title,
-        brand: products.brand,
-        category: products.category,
-        priceCents: products.priceCents,
-        countries: products.countries,
-        occasions: products.occasions,
-        relationships: products.relationships,
-        adultsOnly: products.adultsOnly,
-        active: products.active,
-      })
-      .from(products)
-      .where(and(gte(products.id, productIdOf(start)), lt(products.id, productIdOf(end))))
-      .orderBy(products.id);
+  const from = (start: Slot): Promise<Indexable[]> => {
+    const batch = readBatch(db, start, Math.min(size, start + BATCH));
+    // Its failure is met when it is awaited. Until then, it must not count as unhandled.
+    batch.catch(() => undefined);
+    return batch;
+  };
+  let next = from(0);
+  for (let start = BATCH; start < size; start += BATCH) {
+    const batch = await next;
+    next = from(start);
+    yield batch;
   }
+  yield next;
 }
 
 export async function readRevision(db: Db): Promise<number> {
