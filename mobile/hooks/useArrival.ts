@@ -14,7 +14,8 @@ const DEAD: (ApiErrorCode | null)[] = ['invite_invalid', 'not_found', 'invalid_i
 
 export type Arrival =
   | { stage: 'member'; list: SharedList }
-  | { stage: 'loading' | 'dead' }
+  | { stage: 'loading' }
+  | { stage: 'dead' }
   | { stage: 'failed'; error: ApiErrorCode }
   | { stage: 'invited'; join(): void; joining: boolean; error: ApiErrorCode | null };
 

@@ -37,6 +37,7 @@ export const sharing = {
     revoked: 'Link revoked',
   },
   arrival: {
+    heading: 'Invitation',
     title: 'A list was shared with you',
     notice: 'The person who shared it will see your first name.',
     join: 'Open the list',

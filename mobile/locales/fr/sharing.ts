@@ -40,6 +40,7 @@ export const sharing: typeof english = {
     revoked: 'Lien désactivé',
   },
   arrival: {
+    heading: 'Invitation',
     title: 'Une liste vous attend',
     notice: 'La personne qui l’a partagée verra votre prénom.',
     join: 'Ouvrir la liste',

@@ -39,6 +39,7 @@ export const sharing: typeof english = {
     revoked: 'Link ingetrokken',
   },
   arrival: {
+    heading: 'Uitnodiging',
     title: 'Er is een lijst met je gedeeld',
     notice: 'Wie de lijst deelde, krijgt je voornaam te zien.',
     join: 'Lijst openen',
