@@ -1,6 +1,6 @@
 import type { SharedList } from '@gift-discovery/domain/api/invites';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { errorCodeOf, type ApiErrorCode } from '@/store/api/apiError';
 import { useJoinInviteMutation } from '@/store/api/invitesApi';
@@ -27,8 +27,8 @@ export function useArrival(token: string, shared: LoadedList<SharedList>): Arriv
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const wasTold = useAppSelector(selectPendingToken) === token;
-  const [sendJoin, { error: joinFailure, isUninitialized }] = useJoinInviteMutation();
-  const [joining, setJoining] = useState(false);
+  const [sendJoin, { error: joinFailure, isUninitialized, isLoading: joining }] =
+    useJoinInviteMutation();
 
   const { data: list, error } = shared;
   const joinError = joinFailure ? errorCodeOf(joinFailure) : null;
@@ -37,10 +37,8 @@ export function useArrival(token: string, shared: LoadedList<SharedList>): Arriv
   const joinsUnasked = error === 'join_required' && wasTold && isUninitialized;
 
   async function join(): Promise<void> {
-    setJoining(true);
     const answer = await sendJoin(token);
     if (!answer.error) await shared.refresh();
-    setJoining(false);
   }
 
   const joinUnasked = useEffectEvent(join);

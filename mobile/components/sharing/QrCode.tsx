@@ -1,4 +1,4 @@
-import qrcode from 'qrcode-generator';
+import createCode from 'qrcode-generator';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
@@ -11,7 +11,7 @@ const SIDE = 140;
 const QUIET = 4;
 
 function draw(text: string): { modules: number; outline: string } {
-  const code = qrcode(0, 'L');
+  const code = createCode(0, 'L');
   code.addData(text);
   code.make();
   const places = [...Array(code.getModuleCount()).keys()];
