@@ -8,6 +8,7 @@ import { dayInParis } from '../accounts/profile';
 import { tokenReader } from '../accounts/tokens';
 import type { Context } from '../context';
 import { logins, users } from '../db/schema/accounts';
+import { together } from '../db/together';
 
 /** Who is asking. `country` and `adult` mean something only where `hasProfile` is true. */
 export interface Caller {
@@ -23,11 +24,12 @@ export interface Caller {
 type Identify = (token: string) => Promise<Caller | undefined>;
 
 /** The login's row is read on every request, so that deleting it ends the token at once. */
-export async function identifier(context: Context): Promise<Identify> {
-  const readLoginId = await tokenReader(context.db);
-  const findLogin = context.db
+export async function identifier({ db, now }: Context): Promise<Identify> {
+  const readLoginId = await tokenReader(db);
+  const findLogins = db
     .select({
       id: users.id,
+      loginId: logins.id,
       country: users.country,
       birthDate: users.birthDate,
       dataEpoch: users.dataEpoch,
@@ -36,26 +38,31 @@ export async function identifier(context: Context): Promise<Identify> {
     })
     .from(logins)
     .innerJoin(users, eq(users.id, logins.userId))
-    .where(eq(logins.id, sql.placeholder('loginId')))
-    .prepare('find_login');
+    // The subquery hides the array's length, so that Postgres keeps one plan for all lengths.
+    .where(sql`${logins.id} = any((select ${sql.placeholder('loginIds')}::uuid[])::uuid[])`)
+    .prepare('find_logins');
+
+  const findCaller = together(async (loginIds: readonly string[]) => {
+    const rows = await findLogins.execute({ loginIds });
+    const instant = now();
+    const live = rows.filter(({ lastUsedAt }) => !hasLapsed(lastUsedAt, instant));
+    for (const login of live) await noteUse(db, login, instant);
+
+    const today = dayInParis(instant);
+    const callers = new Map<string, Caller>();
+    for (const { country, birthDate, lastUsedAt: _, ...login } of live) {
+      callers.set(login.loginId, {
+        ...login,
+        hasProfile: birthDate !== null,
+        country: country ?? 'FR',
+        adult: birthDate !== null && ageOn(birthDate, today) >= ADULT_AGE,
+      });
+    }
+    return loginIds.map((loginId) => callers.get(loginId));
+  });
 
   return async (token) => {
     const loginId = await readLoginId(token);
-    if (!loginId) return undefined;
-    const [login] = await findLogin.execute({ loginId });
-    const now = context.now();
-    if (!login || hasLapsed(login.lastUsedAt, now)) return undefined;
-    await noteUse(context.db, { id: loginId, lastUsedAt: login.lastUsedAt }, now);
-
-    const { id, country, birthDate, dataEpoch, authenticatedAt } = login;
-    return {
-      id,
-      loginId,
-      hasProfile: birthDate !== null,
-      country: country ?? 'FR',
-      adult: birthDate !== null && ageOn(birthDate, dayInParis(now)) >= ADULT_AGE,
-      dataEpoch,
-      authenticatedAt,
-    };
+    return loginId ? findCaller(loginId) : undefined;
   };
 }

@@ -37,9 +37,12 @@ export function hasLapsed(lastUsedAt: string, now: Date): boolean {
 /** Writes once a day at most, so that reads stay reads. */
 export async function noteUse(
   db: Db,
-  login: { id: string; lastUsedAt: string },
+  login: { loginId: string; lastUsedAt: string },
   now: Date,
 ): Promise<void> {
   if (now.getTime() - Date.parse(login.lastUsedAt) < millisecondsInDay) return;
-  await db.update(logins).set({ lastUsedAt: now.toISOString() }).where(eq(logins.id, login.id));
+  await db
+    .update(logins)
+    .set({ lastUsedAt: now.toISOString() })
+    .where(eq(logins.id, login.loginId));
 }

@@ -67,7 +67,7 @@ export async function buildApp(context: Context, prepare?: (app: App) => unknown
   });
   applySchemas(app);
   logRequests(app);
-  await addSecurityHeaders(app, context.settings);
+  addSecurityHeaders(app, context.settings);
   await prepare?.(app);
   await closeRoutes(app, context);
 

@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 import type { App } from './route-types';
 
-export async function addSecurityHeaders(app: App, { publicUrl }: Settings): Promise<void> {
+/** Helmet is used directly, because its Fastify plugin builds the policy anew for each request. */
+export function addSecurityHeaders(app: App, { publicUrl }: Settings): void {
   const isHttps = publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -29,4 +30,7 @@ export async function addSecurityHeaders(app: App, { publicUrl }: Settings): Pro
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     referrerPolicy: { policy: 'no-referrer' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
