@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { selectFavoritesByProduct } from '@/store/copies/selectors';
 import { favoriteClosed } from '@/store/favorites/openFavorite';
@@ -9,20 +9,20 @@ import { FavoriteForm } from './FavoriteForm';
 
 /** Every screen has one, and the screen in front shows the favorite that is open. */
 export function FavoriteSheet(): ReactNode {
-  const dispatch = useAppDispatch();
+  const productId = useAppSelector((state) => state.openFavorite);
   const focused = useIsFocused();
-  const favorite = useAppSelector((state) =>
-    state.openFavorite === null
-      ? undefined
-      : selectFavoritesByProduct(state).get(state.openFavorite),
-  );
+  return productId !== null && focused && <OpenFavorite key={productId} productId={productId} />;
+}
 
-  if (!favorite || !focused) return null;
+function OpenFavorite({ productId }: { productId: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const favorite = useAppSelector((state) => selectFavoritesByProduct(state).get(productId));
+
+  useEffect(() => {
+    if (!favorite) dispatch(favoriteClosed());
+  }, [favorite, dispatch]);
+
   return (
-    <FavoriteForm
-      key={favorite.product.id}
-      favorite={favorite}
-      onClose={() => dispatch(favoriteClosed())}
-    />
+    favorite && <FavoriteForm favorite={favorite} onClose={() => dispatch(favoriteClosed())} />
   );
 }

@@ -20,6 +20,8 @@ import { themedStyles } from '@/theme/useTheme';
 import { PrivateNote } from './PrivateNote';
 import { SimilarButton } from './SimilarButton';
 
+const PICTURE_HEIGHT = 124;
+
 interface FavoriteTileProps {
   favorite: Favorite;
   /** Undefined while the user is not selecting. */
@@ -48,7 +50,9 @@ export function FavoriteTile({ favorite, selected, onSelect }: FavoriteTileProps
       >
         <ProductPicture product={product} faded={!available} style={styles.picture} />
         <View style={styles.badges}>
-          {badgeNames ? <Badge tone="plain" icon="person" label={badgeNames} /> : null}
+          <View style={[styles.people, selecting && styles.besideTick]}>
+            {badgeNames ? <Badge tone="plain" icon="person" label={badgeNames} /> : null}
+          </View>
           {trend === 'cheaper' && (
             <Badge tone="green" icon="arrow-down" label={t('favorites.tile.cheaper')} />
           )}
@@ -86,7 +90,7 @@ export function FavoriteTile({ favorite, selected, onSelect }: FavoriteTileProps
       </Tappable>
       <View style={styles.actions}>
         {available ? (
-          <BuyButton product={product} style={styles.mainAction} />
+          <BuyButton product={product} icon={undefined} style={styles.mainAction} />
         ) : (
           <SimilarButton product={product} style={styles.mainAction} />
         )}
@@ -112,15 +116,17 @@ const useStyles = themedStyles((colors) => ({
   },
   selectedTile: { borderColor: colors.brand },
   face: { flexGrow: 1 },
-  picture: { height: 124, borderRadius: 0 },
+  picture: { height: PICTURE_HEIGHT, borderRadius: 0 },
   badges: {
     position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    right: 38,
+    width: '100%',
+    height: PICTURE_HEIGHT,
     alignItems: 'flex-start',
-    gap: space.xs,
+    justifyContent: 'space-between',
+    padding: 6,
   },
+  people: { maxWidth: '100%' },
+  besideTick: { paddingRight: space.xxl },
   tick: { position: 'absolute', top: 6, right: space.sm },
   words: { paddingHorizontal: 10, paddingTop: 10 },
   actions: {

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { PartnerNote } from '@/components/products/PartnerNote';
 import type { Criteria } from '@/hooks/useFavoriteFinder';
 import type { Selection } from '@/hooks/useSelection';
 import { space } from '@/theme/metrics';
@@ -51,6 +52,7 @@ export function FavoritesGrid({
       )}
       ListHeaderComponent={<View style={styles.inset}>{header}</View>}
       ListEmptyComponent={<View style={styles.inset}>{placeholder}</View>}
+      ListFooterComponent={favorites.length > 0 ? PartnerNote : null}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -62,7 +64,7 @@ export function FavoritesGrid({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter - HALF_GAP },
+  content: { paddingHorizontal: space.gutter - HALF_GAP, paddingBottom: space.md },
   inset: { paddingHorizontal: HALF_GAP },
   cell: { flex: 1, paddingHorizontal: HALF_GAP, paddingBottom: space.md },
 });

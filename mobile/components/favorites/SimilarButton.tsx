@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { PartnerNote } from '@/components/products/PartnerNote';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -34,6 +35,7 @@ export function SimilarButton({ product, style }: SimilarButtonProps): ReactNode
           open
           title={t('favorites.similar.open')}
           subtitle={t('favorites.similar.subtitle', { title })}
+          footer={<PartnerNote />}
           onClose={() => setOpen(false)}
         >
           <SimilarIdeas productId={product.id} />

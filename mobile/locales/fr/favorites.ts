@@ -66,8 +66,8 @@ export const favorites: typeof english = {
   },
   select: {
     start: 'Sélectionner',
-    count_one: '{{count}} sélectionné',
-    count_other: '{{count}} sélectionnés',
+    count_one: '{{count}} choisi',
+    count_other: '{{count}} choisis',
     all: 'Tout sélectionner',
     none: 'Tout désélectionner',
     tag: 'Pour qui',

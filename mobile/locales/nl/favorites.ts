@@ -40,8 +40,8 @@ export const favorites: typeof english = {
     remove: '{{title}} verwijderen',
   },
   similar: {
-    open: 'Iets anders',
-    openFor: 'Iets anders dan {{title}}',
+    open: 'Alternatief',
+    openFor: 'Alternatief voor {{title}}',
     subtitle: 'Ideeën die lijken op {{title}}',
     none: 'Voorlopig niets gelijkaardigs',
     noneHint: 'In Ontdekken vind je meer ideeën.',
