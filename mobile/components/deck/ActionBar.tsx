@@ -29,24 +29,12 @@ export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): R
   const buy = useBuy();
   const { saved, save } = useSave(product, { eventId });
   const disabled = !product;
-
-  const reaction = (kind: ReactionKind): ReactNode => (
-    <RoundAction
-      silent
-      icon={reactionLooks[kind].icon}
-      tone={reactionLooks[kind].tone}
-      label={t(`deck.actions.${kind}`)}
-      disabled={disabled}
-      onPress={() => onReact(kind)}
-    >
-      {aim && <Halo kind={kind} aim={aim} />}
-    </RoundAction>
-  );
+  const reacting = { disabled, onReact, aim };
 
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
-        {reaction('pass')}
+        <ReactionButton kind="pass" {...reacting} />
         <RoundAction
           minor
           icon={saved ? 'bookmark' : 'bookmark-outline'}
@@ -55,8 +43,8 @@ export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): R
           disabled={disabled}
           onPress={save}
         />
-        {reaction('superlike')}
-        {reaction('like')}
+        <ReactionButton kind="superlike" {...reacting} />
+        <ReactionButton kind="like" {...reacting} />
         <RoundAction
           minor
           icon="bag-handle-outline"
@@ -68,6 +56,28 @@ export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): R
       </View>
       <PartnerNote />
     </View>
+  );
+}
+
+interface ReactionButtonProps extends Pick<ActionBarProps, 'onReact' | 'aim'> {
+  kind: ReactionKind;
+  disabled: boolean;
+}
+
+function ReactionButton({ kind, disabled, onReact, aim }: ReactionButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { icon, tone } = reactionLooks[kind];
+  return (
+    <RoundAction
+      silent
+      icon={icon}
+      tone={tone}
+      label={t(`deck.actions.${kind}`)}
+      disabled={disabled}
+      onPress={() => onReact(kind)}
+    >
+      {aim && <Halo kind={kind} aim={aim} />}
+    </RoundAction>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -34,7 +34,15 @@ export function Deck({ seat, whenEmpty }: DeckProps): ReactNode {
   const top = useAppSelector((state) => topCardOf(selectHand(state, seat)));
   const aim = useSharedValue<ReactionKind | null>(null);
   const reactToCard = useDeckReaction();
-  const react = (kind: ReactionKind): void => top && reactToCard(top.id, kind);
+
+  // Read through a ref, so that a swipe does not redraw the reaction buttons.
+  const drawnOnTop = useRef(top);
+  useLayoutEffect(() => {
+    drawnOnTop.current = top;
+  }, [top]);
+  const react = (kind: ReactionKind): void =>
+    drawnOnTop.current && reactToCard(drawnOnTop.current.id, kind);
+
   useDealer(seat);
   useArrowKeys(react);
 

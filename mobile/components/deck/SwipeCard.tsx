@@ -88,7 +88,8 @@ export function SwipeCard({ card, eventId, ...motion }: SwipeCardProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', inset: 0, borderRadius: radius.deck },
+  // In a browser `willChange` lets the card move as one layer, where it would be painted anew.
+  card: { position: 'absolute', inset: 0, borderRadius: radius.deck, willChange: 'transform' },
   live: { pointerEvents: 'auto', cursor: 'pointer' },
   inert: { pointerEvents: 'none' },
 });
