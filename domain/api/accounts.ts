@@ -5,10 +5,7 @@ import { countries, genders } from '../vocabulary';
 import { daySchema, nameSchema } from './fields';
 
 export const emailSchema = z.string().trim().toLowerCase().max(limits.emailLength).pipe(z.email());
-export const newPasswordSchema = z
-  .string()
-  .min(limits.shortestPassword)
-  .max(limits.longestPassword);
+const newPasswordSchema = z.string().min(limits.shortestPassword).max(limits.longestPassword);
 const passwordSchema = z.string().min(1).max(limits.longestPassword);
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });

@@ -18,20 +18,26 @@ export function rule(name: InputRule, path?: string[]): z.core.$ZodCustomParams 
   return { params: { rule: name }, path };
 }
 
-export const hasNoNul = (text: string): boolean => !text.includes('\0');
+const hasNoNul = (text: string): boolean => !text.includes('\0');
 
 const plainText = z.string().trim().refine(hasNoNul, rule('nul_character'));
 
 export const nameSchema = plainText.min(1).max(limits.nameLength);
 export const titleSchema = plainText.min(1).max(limits.titleLength);
 /** An empty note is stored as null. */
-export const noteSchema = plainText.max(limits.noteLength).nullable().overwrite((note) => note || null);
+export const noteSchema = plainText
+  .max(limits.noteLength)
+  .nullable()
+  .overwrite((note) => note || null);
 
 export const idSchema = z.uuid().toLowerCase();
 export const productIdSchema = z.string().min(1).max(64);
 export const tokenSchema = plainText.min(1).max(128);
 export const daySchema = z.iso.date().regex(/^(19|2\d)/);
-export const instantSchema = z.iso.datetime({ offset: true }).max(40).regex(/^(19|2).*(Z|[+-](0\d|1[0-4]):\d\d)$/);
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .regex(/^(19|2).*(Z|[+-](0\d|1[0-4]):\d\d)$/);
 export const budgetSchema = z.int().min(0).max(limits.budgetCents);
 
 export const relationIdsSchema = z

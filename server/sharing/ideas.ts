@@ -31,24 +31,36 @@ export async function listIdeas(
   const group = [ownerId, ...friends.map(({ id }) => id)];
 
   const isTop = sql`${reactions.kind} = 'superlike'`;
-  const top = sql<boolean>`bool_or(${isTop})`;
-  const rows = await db
+  // Likes are pooled before products are joined, so that the wide rows are never sorted per like.
+  const pooled = db
     .select({
-      product: productColumns,
-      top,
-      likedBy: sql<string[]>`json_agg(${users.name} order by ${reactions.createdAt}, ${users.id})`,
-      groupLikes: sql<number>`(count(*) filter (where ${inArray(users.id, group)}))::int`,
+      productId: reactions.productId,
+      top: sql<boolean>`bool_or(${isTop})`.as('top'),
+      likes: count().as('likes'),
+      firstLikedAt: min(reactions.createdAt).as('first_liked_at'),
+      likedBy: sql<
+        string[]
+      >`json_agg(${users.name} order by ${reactions.createdAt}, ${users.id})`.as('liked_by'),
+      groupLikes: sql<number>`(count(*) filter (where ${inArray(users.id, group)}))::int`.as(
+        'group_likes',
+      ),
       myLike: sql<Entry['myLike']>`(
         json_agg(json_build_object('id', ${reactions.id}, 'top', ${isTop}))
         filter (where ${users.id} = ${caller.id})
-      ) -> 0`,
+      ) -> 0`.as('my_like'),
     })
     .from(reactions)
     .innerJoin(users, eq(users.id, reactions.userId))
-    .innerJoin(products, eq(products.id, reactions.productId))
-    .where(and(eq(reactions.eventId, eventId), isLiking, suitsAge(caller)))
-    .groupBy(products.id)
-    .orderBy(desc(top), desc(count()), desc(min(reactions.createdAt)), products.id);
+    .where(and(eq(reactions.eventId, eventId), isLiking))
+    .groupBy(reactions.productId)
+    .as('pooled');
+  const { top, likedBy, groupLikes, myLike } = pooled;
+  const rows = await db
+    .select({ product: productColumns, top, likedBy, groupLikes, myLike })
+    .from(pooled)
+    .innerJoin(products, eq(products.id, pooled.productId))
+    .where(suitsAge(caller))
+    .orderBy(desc(top), desc(pooled.likes), desc(pooled.firstLikedAt), products.id);
 
   return rows.map(({ product, groupLikes, ...idea }) => ({
     ...idea,
