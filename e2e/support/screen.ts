@@ -7,7 +7,10 @@ export const button = (page: Page, name: string | RegExp) =>
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

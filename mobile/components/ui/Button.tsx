@@ -75,6 +75,7 @@ export function Button({
         weight="bold"
         color={ink}
         center
+        maxFontSizeMultiplier={compact ? 1.5 : undefined}
         style={styles.label}
       >
         {label}

@@ -17,15 +17,17 @@ export function ScreenHeader({ title, back, trailing }: ScreenHeaderProps): Reac
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + space.md }]}>
-      {back && <BackButton />}
-      <Text
-        variant={back ? 'title' : 'display'}
-        role="heading"
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <View style={styles.start}>
+        {back && <BackButton />}
+        <Text
+          variant={back ? 'title' : 'display'}
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </View>
       {trailing}
     </View>
   );
@@ -34,10 +36,13 @@ export function ScreenHeader({ title, back, trailing }: ScreenHeaderProps): Reac
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
+    rowGap: space.sm,
     paddingHorizontal: space.gutter,
     paddingBottom: space.sm,
   },
-  title: { flex: 1 },
+  start: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flexShrink: 1, minWidth: 0 },
 });
