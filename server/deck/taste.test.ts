@@ -30,7 +30,7 @@ const countOf = (subject: string, cards: Card[]) =>
   cards.filter((card) => subjectOf(card) === subject).length;
 const deckOf = (who: TestUser, eventId?: string): Promise<Card[]> =>
   who.list(eventId ? `/products?eventId=${eventId}` : '/products');
-const some = (subject: string, count = 3) => shelves.get(subject)!.slice(0, count);
+const some = (subject: string, count = 3) => shelves.get(subject)?.slice(0, count) ?? [];
 
 async function like(who: TestUser, subject: string, eventId?: string) {
   for (const id of some(subject)) await who.react(id, 'like', { eventId });
