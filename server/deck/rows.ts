@@ -22,12 +22,12 @@ const ids = sql`any(${sql.placeholder('ids')}::int[])`;
 
 /** What a page needs from the database once its cards are chosen, all by key. */
 export function rowReader(db: Db): Rows {
-  const findProducts = db
+  const rowsByKey = db
     .select({ ...productColumns, adultsOnly: products.adultsOnly })
     .from(products)
     .where(sql`${products.id} = ${ids}`)
     .prepare('deck_products');
-  const findLikers = db
+  const likersByKey = db
     .select({
       slot: slotInSql(reactions.productId),
       names: sql<string[]>`json_agg(${users.name} order by ${reactions.at})`,
@@ -55,14 +55,14 @@ export function rowReader(db: Db): Rows {
         if (known?.revision === revision) found.set(slot, known.row);
       }
       const missing = slots.filter((slot) => !found.has(slot)).map(productIdOf);
-      for (const row of missing.length > 0 ? await findProducts.execute({ ids: missing }) : []) {
+      for (const row of missing.length > 0 ? await rowsByKey.execute({ ids: missing }) : []) {
         found.set(slotOf(row.id), row);
         kept.set(slotOf(row.id), { row, revision });
       }
       return found;
     },
     async likers(slots, eventId, userId) {
-      const rows = await findLikers.execute({ ids: slots.map(productIdOf), eventId, userId });
+      const rows = await likersByKey.execute({ ids: slots.map(productIdOf), eventId, userId });
       return new Map(rows.map(({ slot, names }) => [slot, names]));
     },
   };
