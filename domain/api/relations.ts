@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
+import { LEAP_YEAR } from '../birthdays';
 import { relationships } from '../vocabulary';
 import { idSchema, nameSchema, rule } from './fields';
 
-const LEAP_YEAR = 2000;
 const calendarDay = z.iso.date();
 
 const birthdaySchema = z
