@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/services/toast';
 import { useCreateInviteMutation } from '@/store/api/invitesApi';
+import { selectList } from '@/store/copies/selectors';
+import { useAppSelector } from '@/store/hooks';
 
 import { useIsOnline } from './useIsOnline';
 import { useList } from './useList';
@@ -15,6 +17,8 @@ export interface Invite {
   link: Link | undefined;
   /** The link as the server confirmed it for this opening of the sheet. */
   linkToShare: Link | undefined;
+  /** Friends may be changing the list while the user looks at it. */
+  isLive: boolean;
   error: unknown;
   isOpen: boolean;
   open(): void;
@@ -28,7 +32,11 @@ export function useInvite(eventId: string | null): Invite {
   const focused = useIsFocused();
   const [isOpen, setOpen] = useState(false);
   const [create, { data: created, error }] = useCreateInviteMutation();
-  const { data: links = [] } = useList('invites', { poll: focused });
+  const link = useAppSelector((state) =>
+    selectList(state, 'invites')?.find((one) => one.eventId === eventId),
+  );
+  const isLive = focused && link !== undefined;
+  useList('invites', { poll: isLive });
   const target = eventId ? 'event' : 'wishlist';
 
   function open(): void {
@@ -39,8 +47,9 @@ export function useInvite(eventId: string | null): Invite {
 
   return {
     target,
-    link: links.find((link) => link.eventId === eventId),
-    linkToShare: created && (links.find(({ token }) => token === created.token) ?? created),
+    link,
+    isLive,
+    linkToShare: created && (link?.token === created.token ? link : created),
     error,
     isOpen,
     open,

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { StackProps } from '@/navigation/routes';
@@ -8,11 +9,12 @@ import { linkKept } from '@/store/slices/pendingLink';
 export function KeepLink({ route, navigation }: StackProps<'SharedList'>): null {
   const dispatch = useAppDispatch();
   const { token } = route.params;
+  // When a login expires, the navigator learns of its new first screen a render after this mounts.
+  const entrance = useNavigationState(({ routeNames }) => routeNames[0]);
 
   useEffect(() => {
     dispatch(linkKept(token));
-    const signedOut = navigation.getState().routeNames.includes('Welcome');
-    navigation.popTo(signedOut ? 'Welcome' : 'ProfileSetup');
-  }, [token, dispatch, navigation]);
+    if (entrance === 'Welcome' || entrance === 'ProfileSetup') navigation.popTo(entrance);
+  }, [token, entrance, dispatch, navigation]);
   return null;
 }

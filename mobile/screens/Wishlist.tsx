@@ -18,14 +18,13 @@ import { WishlistSummary } from '@/components/wishlist/WishlistSummary';
 import { WishNoteSheet } from '@/components/wishlist/WishNoteSheet';
 import { useInvite } from '@/hooks/useInvite';
 import { useList } from '@/hooks/useList';
-import { useLiveList } from '@/hooks/useLiveList';
 
 export function Wishlist(): ReactNode {
   const { t } = useTranslation();
   const wishlist = useList('wishlist');
-  const suggestions = useLiveList('suggestions', null);
-  const inboxRows = useInboxRows('wishlist', suggestions.data);
   const invite = useInvite(null);
+  const suggestions = useList('suggestions', { id: null, poll: invite.isLive });
+  const inboxRows = useInboxRows('wishlist', suggestions.data);
   const [noted, setNoted] = useState<Wish | null>(null);
   const wishes = wishlist.data;
 

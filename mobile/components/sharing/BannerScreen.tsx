@@ -25,10 +25,12 @@ export function BannerScreen({ banner, footer, ...list }: BannerScreenProps): Re
   return (
     <Screen scroll={false} header={pinned ? banner : behindStatusBar} footer={footer}>
       <RowList {...list} header={pinned ? undefined : banner} />
+      {footer ? <View style={styles.divider} /> : null}
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.divider },
   statusBar: { position: 'absolute', left: 0, right: 0, zIndex: 1, backgroundColor: colors.brand },
 }));

@@ -16,10 +16,18 @@ interface GiftCardProps {
   reservation?: Reservation | null;
   /** Notes and badges, under the title. */
   children?: ReactNode;
+  /** Takes the card's whole width, above the buttons. */
+  summary?: ReactNode;
   actions?: ReactNode;
 }
 
-export function GiftCard({ product, reservation, children, actions }: GiftCardProps): ReactNode {
+export function GiftCard({
+  product,
+  reservation,
+  children,
+  summary,
+  actions,
+}: GiftCardProps): ReactNode {
   const navigation = useNavigation();
   const isAvailable = useIsAvailable();
   return (
@@ -34,6 +42,7 @@ export function GiftCard({ product, reservation, children, actions }: GiftCardPr
         {children}
         {reservation && <ReservationBadge reservation={reservation} />}
       </ProductRow>
+      {summary}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </Card>
   );

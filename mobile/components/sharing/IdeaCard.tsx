@@ -10,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { Giving, Place } from '@/hooks/useGiving';
 import { useIdeaLike } from '@/hooks/useIdeaLike';
-import { space } from '@/theme/metrics';
 import { joinNames } from '@/utils/joinNames';
 
 import { GiftCard, giftStyles } from './GiftCard';
@@ -46,26 +45,25 @@ export function IdeaCard({ idea, eventId, place, giving }: IdeaCardProps): React
           <GivingButtons gift={{ product, reservation, place }} giving={giving} />
         </>
       }
-    >
-      <View style={styles.likes}>
-        <View aria-hidden>
-          <AvatarStack names={likedBy} />
-        </View>
-        <Text variant="caption" color="supporting" style={styles.names}>
-          {t('sharing.ideas.likedBy', { names: joinNames(t, likedBy) })}
-        </Text>
-      </View>
-      {(likedByAll || top) && (
+      summary={
         <View style={giftStyles.badges}>
+          <View aria-hidden>
+            <AvatarStack names={likedBy} />
+          </View>
+          <Text variant="caption" color="supporting" style={styles.names}>
+            {t('sharing.ideas.likedBy', { names: joinNames(t, likedBy) })}
+          </Text>
           {likedByAll && <Badge tone="brand" icon="heart" label={t('sharing.ideas.everyone')} />}
-          {top && <Badge tone="amber" icon="star" label={t('sharing.ideas.top')} />}
+        </View>
+      }
+    >
+      {top && (
+        <View style={giftStyles.badges}>
+          <Badge tone="amber" icon="star" label={t('sharing.ideas.top')} />
         </View>
       )}
     </GiftCard>
   );
 }
 
-const styles = StyleSheet.create({
-  likes: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.sm },
-  names: { flex: 1 },
-});
+const styles = StyleSheet.create({ names: { flexGrow: 1, flexShrink: 1, flexBasis: 90 } });

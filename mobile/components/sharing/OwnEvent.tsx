@@ -13,7 +13,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useGiving } from '@/hooks/useGiving';
 import { useInvite } from '@/hooks/useInvite';
 import { useList } from '@/hooks/useList';
-import { useLiveList } from '@/hooks/useLiveList';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme/metrics';
 
@@ -31,10 +30,10 @@ export function OwnEvent({ event }: { event: GiftEvent }): ReactNode {
   const today = useToday();
   const eventId = event.id;
   const { data: relations = [] } = useList('relations');
-  const ideas = useLiveList('ideas', eventId);
-  const suggestions = useLiveList('suggestions', eventId);
-  const inboxRows = useInboxRows('event', suggestions.data);
   const invite = useInvite(eventId);
+  const ideas = useList('ideas', { id: eventId, poll: invite.isLive });
+  const suggestions = useList('suggestions', { id: eventId, poll: invite.isLive });
+  const inboxRows = useInboxRows('event', suggestions.data);
   const giving = useGiving();
 
   const rows = [

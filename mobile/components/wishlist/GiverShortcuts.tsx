@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { giftStyles } from '@/components/sharing/GiftCard';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/theme/metrics';
 
@@ -11,7 +10,7 @@ import { space } from '@/theme/metrics';
 export function GiverShortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const look = { compact: true, variant: 'neutral', style: giftStyles.action } as const;
+  const look = { compact: true, variant: 'neutral', style: styles.button } as const;
   return (
     <View style={styles.line}>
       <Button
@@ -31,5 +30,6 @@ export function GiverShortcuts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  line: { flexDirection: 'row', gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
 });
