@@ -79,11 +79,15 @@ export async function learnCrowd(
   const directions = await mainDirections({ rows, columnMeans }, tuning.dimensions, pace);
   const trust = 1 / Math.sqrt(tastes + tuning.tastesForHalfTrust);
 
+  // Side by side in memory, in the order that ranking reads them.
+  const width = directions.length;
+  const embeddings = new Float32Array(mostLiked.length * width);
   const standings = new Map<Slot, Standing>();
   for (const [slot, count] of passes) standings.set(slot, standingOf(likesOf(slot), count, tastes));
   await pace(mostLiked.length, (column) => {
     const slot = mostLiked[column] ?? 0;
-    const embedding = Float32Array.from(directions, (values) => trust * (values[column] ?? 0));
+    const embedding = embeddings.subarray(column * width, (column + 1) * width);
+    embedding.set(directions.map((values) => trust * (values[column] ?? 0)));
     const standing = standingOf(likesOf(slot), passes.get(slot) ?? 0, tastes, embedding);
     standing.isPopular = likesOf(slot) >= POPULAR.fewestLikes && column < POPULAR.topPlaces;
     standings.set(slot, standing);
