@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { SingleBar } from 'cli-progress';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import iconv from 'iconv-lite';
 
 import {
   countries,
@@ -44,8 +43,11 @@ function parseColumn(text: string, earlier: ColumnChoice[] = []): ColumnChoice[]
 }
 
 function parseEncoding(name: string): string {
-  if (iconv.encodingExists(name)) return name;
-  throw new InvalidArgumentError('Give a name such as utf-8, iso-8859-15 or macintosh.');
+  try {
+    return new TextDecoder(name).encoding;
+  } catch {
+    throw new InvalidArgumentError('Give a name such as utf-8, iso-8859-15 or macintosh.');
+  }
 }
 
 async function sizeOf(file: string): Promise<number> {
@@ -84,7 +86,11 @@ export function addImportCommand(catalog: Command, shell: Shell): void {
     .addOption(new Option('--retailer <id>').choices(retailers).makeOptionMandatory())
     .requiredOption('--countries <codes>', 'where this feed sells, such as FR,BE', parseCountries)
     .option('--column <field=name>', 'read a field from this column (repeatable)', parseColumn)
-    .option('--encoding <name>', 'for text that is not Unicode or Windows-1252', parseEncoding)
+    .option(
+      '--encoding <name>',
+      'read the text so, in place of the encoding that is found',
+      parseEncoding,
+    )
     .option('--rules <file>', 'tag with these rules; "catalog rules" prints the standard ones')
     .option('--dry-run', 'say what would change, and change nothing')
     .option('--confirm', 'allow withdrawing over half of the products')

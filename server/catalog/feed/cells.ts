@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { simplifyName } from './columns';
 import { Skip } from './skip';
 
@@ -6,14 +8,20 @@ const LONGEST_LINK = 2000;
 const SPREADSHEET_ROUNDING = /^\d[.,]\d+E\+\d+$/i;
 
 const YES =
-  /^(\d+|y|yes|true|oui|vrai|ja|waar|(in|en|low)stock|available|disponible|(op|in)voorraad|(pre|back)order|limitedavailability)$/;
+  /^(\d+|y|yes|true|oui|vrai|ja|waar|(in|en|low)stock|available(fororder)?|disponible|(pre|sur)commande|leverbaar|(op|in)voorraad|(pre|back)order|presale|limitedavailability)$/;
 const NO =
-  /^(0+|n|no|false|non|faux|nee|onwaar|(outof|notin|no)stock|soldout|(un|not)available|discontinued|indisponible|epuise|(en)?rupture(destock)?|uitverkocht|niet(op|in)voorraad)$/;
+  /^(0+|n|no|false|non|faux|nee|onwaar|(outof|notin|no)stock|soldout|(un|not)available|discontinued|(in|non)disponible|horsstock|nietleverbaar|epuise|(en)?rupture(destock)?|uitverkocht|niet(op|in)voorraad)$/;
+
+/** A feed has few statuses, and repeats them in every row. */
+const statusWords = new LRUCache<string, string>({
+  max: 50,
+  memoMethod: (cell) => simplifyName(cell.replace(/^https?:\/\/schema\.org\//, '')),
+});
 
 /** A yes-or-no cell, which stock counts and stock statuses also are. Undefined when blank. */
 export function readFlag(cell: string | undefined, what: string): boolean | undefined {
   if (cell === undefined) return undefined;
-  const word = simplifyName(cell.replace(/^https?:\/\/schema\.org\//, ''));
+  const word = statusWords.memo(cell);
   if (NO.test(word) || /^-\d/.test(cell)) return false;
   if (YES.test(word)) return true;
   throw new Skip(`${what} is unclear: write yes or no`, cell);

@@ -2,22 +2,38 @@ import { foldText } from '@gift-discovery/domain/text';
 
 /** The names each field goes by at Google, at Awin and in shops' own files. Earlier names win. */
 const aliases = {
-  id: ['id', 'aw_product_id', 'product_id', 'merchant_product_id', 'sku'],
+  id: [
+    'id',
+    'aw_product_id',
+    'product_id',
+    'merchant_product_id',
+    'sku',
+    'identifiant',
+    'reference',
+    'artikelnummer',
+  ],
   group: ['item_group_id', 'parent_product_id'],
   title: ['title', 'product_name', 'name', 'titre', 'nom', 'titel', 'naam'],
   title_fr: ['title_fr'],
   title_nl: ['title_nl'],
   title_en: ['title_en'],
-  description: ['description', 'product_short_description', 'summary', 'omschrijving'],
+  description: [
+    'description',
+    'product_short_description',
+    'summary',
+    'content',
+    'omschrijving',
+    'beschrijving',
+  ],
   description_fr: ['description_fr'],
   description_nl: ['description_nl'],
   description_en: ['description_en'],
   brand: ['brand', 'brand_name', 'marque', 'merk'],
   category: ['category', 'product_type', 'merchant_category', 'categorie'],
   taxonomy: ['google_product_category', 'category_name'],
-  price: ['price', 'search_price', 'store_price', 'display_price', 'prix', 'prijs'],
+  price: ['price', 'search_price', 'store_price', 'display_price', 'prix', 'prix_ttc', 'prijs'],
   price_cents: ['price_cents'],
-  sale_price: ['sale_price'],
+  sale_price: ['sale_price', 'prix_solde', 'prix_promo', 'actieprijs'],
   sale_dates: ['sale_price_effective_date'],
   currency: ['currency', 'devise', 'valuta'],
   link: ['aw_deep_link', 'buy_url', 'link', 'merchant_deep_link', 'product_url', 'url', 'lien'],
@@ -28,12 +44,21 @@ const aliases = {
     'large_image',
     'picture',
     'image',
+    'lien_image',
     'photo',
     'afbeelding',
     'foto',
     'aw_image_url',
   ],
-  stock: ['availability', 'in_stock', 'stock_status', 'stock', 'disponibilite', 'voorraad'],
+  stock: [
+    'availability',
+    'in_stock',
+    'stock_status',
+    'stock',
+    'stock_quantity',
+    'disponibilite',
+    'voorraad',
+  ],
   active: ['active', 'is_for_sale'],
   age_group: ['age_group'],
   adult: ['adult', 'adults_only'],
@@ -60,11 +85,14 @@ export interface FeedRow {
 /** Where each field sits among a row's cells. */
 export type Layout = [field: Field, index: number][];
 
+/** How databases and spreadsheets write an empty cell. As a group, it would join every row. */
+const BLANK = /^(null|none|nan|#?n\/a|\\n|-)$/i;
+
 const required: Field[] = ['id', 'title', 'price', 'link', 'picture'];
 
-/** "Image Link", "g:image_link" and "imageLink" are one name. */
+/** "Image Link", "g:image_link" and "imageLink" are one name. "Price (£)" is not "price". */
 export function simplifyName(name: string): string {
-  return foldText(name).replace(/^\s*g:|[^a-z0-9]/g, '');
+  return foldText(name).replace(/^\s*g:|[^a-z0-9$£¥]/g, '');
 }
 
 const usualNames = fields.flatMap((field) =>
@@ -91,7 +119,7 @@ export function cellsOf(values: string[], layout: Layout): FeedRow['cells'] {
   const cells: FeedRow['cells'] = {};
   for (const [field, index] of layout) {
     const value = cells[field] ?? values[index]?.trim();
-    if (value) cells[field] = value;
+    if (value && !BLANK.test(value)) cells[field] = value;
   }
   return cells;
 }

@@ -4,8 +4,7 @@ import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
-import { analyse } from 'chardet';
-import iconv from 'iconv-lite';
+import { detect } from 'chardet';
 
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 const CHUNK_BYTES = 128 * 1024;
@@ -30,19 +29,13 @@ async function tellingSample(file: string): Promise<Buffer> {
   return sample;
 }
 
-/** Of the older encodings, which chardet cannot tell apart on little text, our countries use one. */
-async function encodingOf(file: string): Promise<string> {
-  const matches = analyse(await tellingSample(file));
-  return matches.find(({ name }) => name.startsWith('UTF'))?.name ?? 'windows-1252';
-}
-
 /** A file's text, piece by piece, gzipped or not. `onRead` hears how many stored bytes are done. */
 export async function* readText(
   file: string,
   encoding: string | undefined,
   onRead?: (bytes: number) => void,
 ): AsyncGenerator<string> {
-  const decoder = iconv.getDecoder(encoding ?? (await encodingOf(file)));
-  for await (const chunk of readBytes(file, onRead)) yield decoder.write(chunk);
-  yield decoder.end() ?? '';
+  const decoder = new TextDecoder(encoding ?? detect(await tellingSample(file)) ?? undefined);
+  for await (const chunk of readBytes(file, onRead)) yield decoder.decode(chunk, { stream: true });
+  yield decoder.decode();
 }

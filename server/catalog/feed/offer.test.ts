@@ -89,6 +89,7 @@ describe('a row is skipped, with its reason,', () => {
     [{ picture: undefined }, /no picture/],
     [{ title: '<br>' }, /no title/],
     [{ title: 'Caf\uFFFD' }, /garbled/],
+    [{ description: 'CafÃ©' }, /garbled/],
     [{ id: '5,06011E+12' }, /spreadsheet rounded/],
     [{ occasions: 'birthday, halloween' }, /unknown occasion/],
     [{ countries: 'BE' }, /not sold in these countries/],
@@ -103,6 +104,7 @@ describe('text', () => {
     ['r&eacute;siste &agrave; l&amp;#039;eau', "résiste à l'eau"],
     ['<h2>Soft</h2><p>Pure <a href="https://a.example">wool</a></p>', 'Soft\nPure wool'],
     ['&lt;b&gt;Bold&lt;/b&gt;<script>alert(1)</script>', 'Bold'],
+    ['<![CDATA[Pure <b>wool</b>]]>', 'Pure wool'],
     ['Ages < 3 and > 1, R&D', 'Ages < 3 and > 1, R&D'],
     ['Two  \r\n\r\n lines\0', 'Two\nlines'],
   ])('turns %j into %j', (description, plain) => {

@@ -30,18 +30,22 @@ export type Offer = { itemId: string; groupId: string | null } & Omit<
 
 const LONGEST_LINE = 200;
 const LONGEST_DESCRIPTION = 2000;
-const UNDECODABLE = '\uFFFD';
+/** What is left of an accent that was read in the wrong encoding. */
+const GARBLED = /\uFFFD|Ã[©¨ª«®¯´§]|â€/;
 
 const readCountries = listReader(countries, 'country');
 const readOccasions = listReader(occasions, 'occasion');
 const readRelationships = listReader(relationships, 'relationship');
 
+const translatedFields = languages.map(
+  (language) => [language, `title_${language}`, `description_${language}`] as const,
+);
+
 function readTranslations(cells: FeedRow['cells']): Translations {
   const translations: Translations = {};
-  for (const language of languages) {
-    const title = plainLine(cells[`title_${language}`], LONGEST_LINE) || undefined;
-    const description =
-      plainText(cells[`description_${language}`], LONGEST_DESCRIPTION) || undefined;
+  for (const [language, titleField, descriptionField] of translatedFields) {
+    const title = plainLine(cells[titleField], LONGEST_LINE) || undefined;
+    const description = plainText(cells[descriptionField], LONGEST_DESCRIPTION) || undefined;
     if (title || description) translations[language] = { title, description };
   }
   return translations;
@@ -69,9 +73,10 @@ export function readOffer(row: FeedRow, scope: Scope, tag: Tagger, now: Date): O
   if (readFlag(cells.active, '"active"') === false) throw new Skip('not for sale');
   const title = plainLine(cells.title, LONGEST_LINE);
   if (!title) throw new Skip('no title');
-  if (title.includes(UNDECODABLE)) throw new Skip('the title is garbled: try --encoding', title);
-
   const description = plainText(cells.description, LONGEST_DESCRIPTION);
+  const garbled = [title, description].find((text) => GARBLED.test(text));
+  if (garbled) throw new Skip('the text is garbled: try --encoding', garbled);
+
   const category = plainLine(cells.category, LONGEST_LINE);
   const taxonomy = plainLine(cells.taxonomy, LONGEST_LINE);
   const translations = readTranslations(cells);

@@ -5,6 +5,6 @@ export class UnreadableFeed extends Error {}
 
 /** Takes a file's text piece by piece, from its start, and gives the rows that each piece ends. */
 export interface FeedParser {
-  write: (text: string) => Promise<FeedRow[]>;
-  end: () => Promise<FeedRow[]>;
+  write: (text: string) => FeedRow[];
+  end: () => FeedRow[];
 }

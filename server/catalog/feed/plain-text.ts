@@ -1,6 +1,9 @@
 import { compile } from 'html-to-text';
 
+/** Most text has nothing to mend: only common Latin characters, single spaces and no markup. */
+const UNUSUAL = /[^ -%'-;=-~¡-ſ’€]| {2}/;
 const MARKUP = /<[a-z!/][^<>]*>|&#?\w+;/i;
+const CDATA = /<!\[CDATA\[|\]\]>/g;
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}/gu;
 const LONGEST_MARKUP = 50_000;
 /** Shops escape text that their software then escapes again. */
@@ -25,9 +28,10 @@ const stripMarkup = compile({
 /** Text without markup, entities, control characters or blank lines. */
 export function plainText(cell: string | undefined, longest: number): string {
   if (!cell) return '';
+  if (cell.length <= longest && !UNUSUAL.test(cell)) return cell.trim();
   let text = cell.slice(0, LONGEST_MARKUP);
   for (let layer = 0; layer < LAYERS_OF_ESCAPING && MARKUP.test(text); layer++) {
-    text = stripMarkup(text);
+    text = stripMarkup(text.replace(CDATA, ''));
   }
   text = text
     .replace(/\s{2,}|[\t\r]/g, (spaces) => (/[\r\n]/.test(spaces) ? '\n' : ' '))

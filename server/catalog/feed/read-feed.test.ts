@@ -53,6 +53,11 @@ describe('a table as people save it', () => {
     expect((await cellsOf(iconv.encode(text, encoding))).at(-1)?.title).toBe('Café');
   });
 
+  it('reads Windows-1252 whose first euro sign comes long after its first accent', async () => {
+    const text = table([item('a', { title: 'Café' }), ...items(3000), item('z', { price: '9 €' })]);
+    expect((await cellsOf(iconv.encode(text, 'windows-1252'))).at(-1)?.price).toBe('9 €');
+  });
+
   it('reads any text back, whatever separates the cells', async () => {
     const unit = fc.constantFrom(...'aé€ ,;|\t"\n');
     const titles = fc.array(fc.string({ unit }), { minLength: 1 });
@@ -75,6 +80,34 @@ describe('a table as people save it', () => {
   it('marks a row whose unquoted comma shifts its cells', async () => {
     const rows = await rowsOf(`${clean}c,Mug,19,99,https://a.example,https://b.example\n`);
     expect(rows.map((row) => row.overflows)).toEqual([false, false, true]);
+  });
+
+  it('marks a shifted row also when its last cell is empty', async () => {
+    const rows = await rowsOf('id,title,link,image,price,brand\na,A,l,i,19,\nb,B,l,i,19,99,\n');
+    expect(rows.map((row) => row.overflows)).toEqual([false, true]);
+  });
+
+  it.each([
+    [['"Love" mug', 'Plate', '"Best" "dad"']],
+    [['"Best dad', 'Plate', 'Pizza stone 12"']],
+    [['"Best dad', 'Plate', 'Bowl']],
+  ])('keeps the quotes of %j in a feed that quotes nothing', async (titles) => {
+    const lines = titles.map((title) => Object.values(item('a', { title })).join('\t'));
+    const text = ['id\ttitle\tprice\tlink\timage_link', ...lines].join('\n');
+    expect((await cellsOf(text)).map((cells) => cells.title)).toEqual(titles);
+  });
+
+  it('reads long quoted descriptions of many lines, wherever the pieces of the file end', async () => {
+    const description = `Un "grand", beau texte ;\n`.repeat(400).trim();
+    const text = table(items(60).map((row) => ({ ...row, description })));
+    const rows = await rowsOf(text.replaceAll('\n', '\r\n'));
+    expect(rows.map((row) => row.cells.description)).toEqual(Array(60).fill(description));
+    expect(rows.at(-1)?.line).toBe(2 + 59 * 400);
+  });
+
+  it.each(['NULL', '\\N', '#N/A', '-'])('takes %s for an empty cell', async (blank) => {
+    const [cells] = await cellsOf(table([item('a', { item_group_id: blank })]));
+    expect(cells?.group).toBeUndefined();
   });
 
   it('takes another encoding and other column names when told', async () => {
@@ -113,8 +146,15 @@ describe('networks’ formats', () => {
     ]);
   });
 
-  it('reads Atom’s link', async () => {
-    const text = '\n<feed><entry><g:id>1</g:id><link href="https://a.example/1"/></entry></feed>';
+  it('knows Google’s fields under any prefix, and no other namespace’s', async () => {
+    const text = `<rss xmlns:gs="http://base.google.com/ns/1.0"><item>
+      <c:price>8 EUR</c:price><gs:price currency="GBP">30</gs:price></item></rss>`;
+    expect(await cellsOf(text)).toEqual([{ price: 'GBP30' }]);
+  });
+
+  it('reads Atom’s link to the page', async () => {
+    const text = `\n<feed><entry><g:id>1</g:id><link rel="self" href="https://a.example/1.xml"/>
+      <link href="https://a.example/1"/></entry></feed>`;
     expect(await cellsOf(text)).toEqual([{ id: '1', link: 'https://a.example/1' }]);
   });
 });
@@ -137,6 +177,7 @@ describe('a file that cannot be read', () => {
     ['empty', '', /is empty/],
     ['a header alone', 'id,title,price,link,image_link\n', /lists no product/],
     ['short of columns', 'sku;Titel;Prijs\n1;Vaas;9,50\n', /no column for link and picture/],
+    ['priced in pounds', clean.replace('price', 'Price (£)'), /no column for price/],
     ['unsure of its price', clean.replace('price', 'price,Price'), /two columns named "price"/],
   ])('is refused when it is %s', async (_fault, content, message) => {
     await expect(rowsOf(content)).rejects.toThrow(message);

@@ -16,7 +16,6 @@ const LINES_SEARCHED = 30;
 const FEWEST_KNOWN_NAMES = 2;
 const listing = new Intl.ListFormat('en-GB');
 
-// csv-parse's own `delimiter_auto` throws on any accent or quoted cell, so Papa Parse finds it.
 function candidates(head: string, choices: ColumnChoice[]): TableHeader[] {
   let length = 0;
   return head.split(/(?<=\n|\r(?!\n))/, LINES_SEARCHED).map((text, index) => {

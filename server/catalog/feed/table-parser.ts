@@ -1,73 +1,116 @@
-import { finished } from 'node:stream/promises';
-import { promisify } from 'node:util';
-
-import { CsvError, parse } from 'csv-parse';
+import Papa from 'papaparse';
 
 import { cellsOf, type ColumnChoice, type FeedRow } from './columns';
 import { UnreadableFeed, type FeedParser } from './parser';
-import { findHeader } from './table-header';
+import { findHeader, type TableHeader } from './table-header';
+
+/** A last carriage return is left, since its line feed may open the next piece. */
+const LINE_BREAK = /\r\n|\r(?!$)/g;
+
+interface TableRecord {
+  values: string[];
+  /** The text that it was read from, with its line break. */
+  source: string;
+}
 
 const isFilled = (value: string): boolean => value.trim() !== '';
-const lineBreaks = (value: string): number =>
-  value.includes('\n') ? value.split('\n').length - 1 : 0;
+
+/**
+ * Many feeds quote nothing, so a title such as `"Love" mug` opens a quote that would swallow the
+ * rows below. Such a line is a whole row as it stands, and its quotes are text.
+ */
+function withStrayQuote(
+  source: string,
+  isMalformed: boolean,
+  { delimiter, names, layout }: TableHeader,
+): TableRecord | undefined {
+  if (!isMalformed && source.indexOf('\n') === source.length - 1) return undefined;
+  const isRow = (line: string): boolean => {
+    const values = line.split(delimiter);
+    const hasLink = layout.some(
+      ([field, index]) => field === 'link' && values[index]?.startsWith('https://'),
+    );
+    return hasLink && values.length === names.length;
+  };
+  const [first = '', second = ''] = source.split('\n', 2);
+  return isRow(first) && (isMalformed || isRow(second))
+    ? { values: first.split(delimiter), source: `${first}\n` }
+    : undefined;
+}
+
+/** The records with which some lines start. One whose quote is still open is left for later. */
+function leadingRecords(lines: string, header: TableHeader): TableRecord[] {
+  const records: TableRecord[] = [];
+  let start = 0;
+  Papa.parse<string[]>(lines, {
+    delimiter: header.delimiter,
+    newline: '\n',
+    step({ data, errors, meta }, parser) {
+      const source = lines.slice(start, meta.cursor);
+      start = meta.cursor;
+      if (!source) return;
+      const stray = withStrayQuote(source, errors[0]?.code === 'InvalidQuotes', header);
+      if (stray) {
+        records.push(stray);
+        parser.abort();
+      } else if (errors.at(-1)?.code !== 'MissingQuotes') {
+        records.push({ values: data, source });
+      }
+    },
+  });
+  return records;
+}
 
 /** Reads CSV and TSV. `head` is the first piece of the file's text. */
 export function tableParser(head: string, choices: ColumnChoice[]): FeedParser {
   const header = findHeader(head, choices);
-  const width = header.names.findLastIndex(isFilled) + 1;
-  const rows: FeedRow[] = [];
+  const namedCells = header.names.findLastIndex(isFilled) + 1;
+  /** Some programs end each row, but not the header, with a separator. */
+  let usualCells: number | undefined;
   let toSkip = header.length;
   let nextLine = header.line + 1;
-  let endsInLineBreak = true;
+  let unread = '';
+  let latest: string[] = [];
 
-  function take(values: string[]): null {
+  function rowsOf({ values, source }: TableRecord): FeedRow[] {
     const line = nextLine;
-    nextLine += values.reduce((lines, value) => lines + lineBreaks(value), 1);
-    if (!values.some(isFilled)) return null;
-    if (values.length < width && !endsInLineBreak && parser.writableEnded) {
+    nextLine += source.split('\n').length - 1;
+    unread = unread.slice(source.length);
+    latest = values;
+    if (!values.some(isFilled)) return [];
+    usualCells ??= Math.max(values.length, header.names.length);
+    const overflows =
+      values.length > usualCells || values.slice(header.names.length).some(isFilled);
+    return [{ line, cells: cellsOf(values, header.layout), overflows }];
+  }
+
+  function write(text: string): FeedRow[] {
+    unread = (unread + text.slice(toSkip)).replace(LINE_BREAK, '\n');
+    toSkip = 0;
+    const rows: FeedRow[] = [];
+    for (;;) {
+      const records = leadingRecords(unread.slice(0, unread.lastIndexOf('\n') + 1), header);
+      if (records.length === 0) return rows;
+      for (const record of records) rows.push(...rowsOf(record));
+    }
+  }
+
+  function end(): FeedRow[] {
+    const stopsInLine = /[^\r]$/.test(unread);
+    const rows = write('\n');
+    const last = rows.at(-1);
+    if (unread) {
       throw new UnreadableFeed(
-        `is cut off: line ${line} stops after ${values.length} of ${width} cells. Fetch it again.`,
+        `is cut off, or a quote that opens on line ${nextLine} is never closed.`,
       );
     }
-    const overflows = values.slice(header.names.length).some(isFilled);
-    rows.push({ line, cells: cellsOf(values, header.layout), overflows });
-    return null;
+    if (last && stopsInLine && latest.length < namedCells) {
+      throw new UnreadableFeed(
+        `is cut off: line ${last.line} stops after ${latest.length} of ${namedCells} cells. Fetch it again.`,
+      );
+    }
+    return rows;
   }
 
-  function explain(error: unknown): never {
-    if (!(error instanceof CsvError)) throw error;
-    throw new UnreadableFeed(
-      error.code === 'CSV_QUOTE_NOT_CLOSED'
-        ? `is cut off, or a quote that opens on line ${nextLine} is never closed.`
-        : `cannot be read at line ${nextLine}: ${error.message}`,
-    );
-  }
-
-  const parser = parse({
-    delimiter: header.delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: header.delimiter !== '\t',
-    on_record: take,
-  });
-  const outcome = finished(parser.resume()).catch((error: unknown) => error);
-  const write = promisify((text: string, done: (error?: Error | null) => void) =>
-    parser.write(text, done),
-  );
-
-  return {
-    async write(text) {
-      const body = text.slice(toSkip);
-      toSkip = 0;
-      if (body) endsInLineBreak = /[\r\n]/.test(body.slice(-1));
-      await write(body).catch(explain);
-      return rows.splice(0);
-    },
-    async end() {
-      parser.end();
-      const error = await outcome;
-      return error ? explain(error) : rows;
-    },
-  };
+  return { write, end };
 }

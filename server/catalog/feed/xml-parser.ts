@@ -10,7 +10,13 @@ interface Item {
   values: string[];
 }
 
+const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0/;
 const ITEM_TAGS = new Set(['item', 'entry']);
+
+/** Google's prefix is the feed's to choose, but `media:title` and `c:price` are other things. */
+function nameOf(tag: string, googlePrefix: string): string {
+  return tag.startsWith(googlePrefix) ? tag.slice(googlePrefix.length) : tag;
+}
 
 /** Reads Google Merchant's RSS or Atom. Only an item's own children count, not its shipping's. */
 export function xmlParser(choices: ColumnChoice[]): FeedParser {
@@ -21,6 +27,7 @@ export function xmlParser(choices: ColumnChoice[]): FeedParser {
   });
   const rows: FeedRow[] = [];
   let item: Item | undefined;
+  let googlePrefix = 'g:';
   let depthInItem = 0;
   let isEnding = false;
 
@@ -30,12 +37,18 @@ export function xmlParser(choices: ColumnChoice[]): FeedParser {
 
   parser.on('text', addText);
   parser.on('cdata', addText);
+  parser.on('attribute', ({ name, value }) => {
+    if (name.startsWith('xmlns:') && GOOGLE_NAMESPACE.test(value)) {
+      googlePrefix = `${name.slice('xmlns:'.length)}:`;
+    }
+  });
   parser.on('opentag', ({ name, attributes }) => {
     if (!item) {
       if (ITEM_TAGS.has(name)) item = { line: parser.line, names: [], values: [] };
     } else if (++depthInItem === 1) {
-      item.names.push(name.slice(name.indexOf(':') + 1));
-      item.values.push(attributes.href ?? '');
+      const isOtherLink = attributes.rel !== undefined && attributes.rel !== 'alternate';
+      item.names.push(isOtherLink ? `${attributes.rel}_${name}` : nameOf(name, googlePrefix));
+      item.values.push(attributes.href ?? attributes.currency ?? '');
     } else {
       addText(' ');
     }
@@ -59,12 +72,12 @@ export function xmlParser(choices: ColumnChoice[]): FeedParser {
 
   let hasBegun = false;
   return {
-    async write(text) {
+    write(text) {
       parser.write(hasBegun ? text : text.trimStart());
       hasBegun = true;
       return rows.splice(0);
     },
-    async end() {
+    end() {
       isEnding = true;
       parser.close();
       return rows;

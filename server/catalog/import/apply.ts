@@ -47,6 +47,7 @@ export async function applyChanges(tx: Db, scope: Scope, changes: Changes): Prom
   if (changes.added > 0) {
     await tx.execute(insert(scope));
     await tx.execute(sql`select setval('product_ids', max(id)) from products`);
+    await tx.execute(sql`set local default_statistics_target to default`);
     await tx.execute(sql`analyze products (id, retailer, feed_key, feed_countries, demo, active)`);
   }
   if (changes.added + changes.changed + changes.withdrawn + changes.demoWithdrawn > 0) {

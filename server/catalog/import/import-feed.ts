@@ -76,6 +76,7 @@ export async function importFeed(db: Db, order: ImportOrder): Promise<ImportSumm
   return db.transaction(async (tx) => {
     await tx.execute(sql`set local work_mem = '64MB'`);
     await tx.execute(sql`set local jit = off`);
+    await tx.execute(sql`set local default_statistics_target = 10`);
     await createStaging(tx);
     const skipped = new SkippedRows(order.files);
     const rows = await stageFiles(tx, order, skipped);

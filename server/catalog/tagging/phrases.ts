@@ -12,8 +12,8 @@ interface Phrase<Label> {
   words: ((word: string) => boolean)[];
 }
 
-const WORD = /[a-z0-9]+|[%+]/g;
-const PATTERN_WORD = /\*?[a-z0-9]+\*?|[%+]/g;
+const WORD = /\d+\.\d+|[a-z0-9]+|[%+]/g;
+const PATTERN_WORD = /\d+\.\d+|\*?[a-z0-9]+\*?|[%+]/g;
 /** Phrases are filed under this many letters from the fixed end of their first word. */
 const KEY_LENGTH = 3;
 
@@ -31,6 +31,17 @@ function wordTest(pattern: string): (word: string) => boolean {
   if (pattern.endsWith('*')) return (word) => word.startsWith(letters);
   const plural = `${letters}s`;
   return (word) => word === letters || word === plural;
+}
+
+/** Tells, in half the time of a search, whether a text may hold one of the phrases. Most do not. */
+export function phraseSieve(phrases: string[]): (text: string) => boolean {
+  const sourceOf = (phrase: string): string =>
+    patternWords(phrase)
+      .map((word) => word.replace('+', '\\+').replace('*', '\\w*'))
+      .join('s?\\W*')
+      .replace(/^(?=%|\\\+)/, '\\W*');
+  const anyPhrase = new RegExp(`\\b(?:${phrases.map(sourceOf).sort().join('|')})`);
+  return (text) => anyPhrase.test(foldText(text));
 }
 
 /** Finds any of many phrases in one pass over a text's words, whatever their case and accents. */
@@ -62,7 +73,7 @@ export function phraseFinder<Label>(
   }
 
   return (text) => {
-    const words = foldText(text).match(WORD) ?? [];
+    const words = foldText(text).replaceAll(',', '.').match(WORD) ?? [];
     const hits: Hit<Label>[] = [];
     words.forEach((word, start) => {
       const begun = byStart.get(word.slice(0, KEY_LENGTH));

@@ -32,6 +32,7 @@ const ruleSchema = z.strictObject({
   words: listOf(phrase),
   mentions: listOf(phrase),
   except: listOf(phrase),
+  unless: listOf(phrase),
   categories: listOf(z.string().toLowerCase()),
   ageGroups: listOf(z.string().toLowerCase()),
   minEuros: z.number().default(0),

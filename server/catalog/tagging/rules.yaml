@@ -2,6 +2,7 @@
 #   words       in the title or category      categories  a whole category, or Google's number for it
 #   mentions    there or in the description   ageGroups   the feed's age_group
 #   except      phrases in which a word or mention does not count
+#   unless      phrases in the title that set the whole rule aside
 #   minEuros, maxEuros                        limit the rule to a price range
 # It then adds `occasions` and `relationships`. `onlyOccasions` and `onlyRelationships` overrule
 # whatever other rules add. `adultsOnly` hides the product from anyone under 18.
@@ -20,40 +21,77 @@
   minEuros: 50
   occasions: graduation, retirement
 
-- name: Alcohol
-  words: >
-    alcool, alcoolise*, vin, champagne, cremant, biere, cidre, spiritueux, rhum, liqueur,
-    eau de vie, armagnac, calvados, pastis, absinthe, hydromel, genievre, peket, grand cru,
-    premier cru, cuvee, magnum brut,
-    alcohol, alcoholische, *wijn, wijnen, wijnpakket*, wijnbox*, wijngeschenk*, wijnproeverij*,
-    wijnabonnement*, *bier, *bieren, bierpakket*, bierbox*, bierproeverij*, bierbrouw*, trappist*,
-    *likeur, *likeuren, *jenever, sterke drank*, gedistilleerd*, wodka, drankspel*,
-    alcoholic, wine, beer, lager, pale ale, stout, ipa, cider, liquor, spirits, brandy,
-    drinking game,
-    whisky, whiskey, whiskies, single malt, bourbon, cognac, gin, rum, vodka, tequila, mezcal,
-    grappa, sake, soju, prosecco, cava, porto, sherry, vermouth, limoncello, amaretto, merlot,
-    chardonnay, sauvignon, pinot, riesling, syrah, chablis, sancerre, chianti, rioja
+- name: Alcohol, by its label or Google's category
   mentions: >
-    % vol, abus d'alcool, contient de l'alcool, degre d'alcool, bouteille de vin,
-    bouteille de champagne, bouteille de biere, jeu a boire, vin rouge, vin blanc, vin rose,
-    cepage,
-    alcoholpercentage, alcoholgehalte, % alcohol, bevat alcohol, fles wijn, rode wijn,
-    witte wijn, fles champagne, fles cava, fles prosecco,
-    abv, contains alcohol, bottle of wine, bottle of champagne, red wine, white wine
+    % vol, % alc, abus d'alcool, contient de l'alcool, degre d'alcool, % d'alcool,
+    alcoholpercentage, alcoholgehalte, % alcohol, bevat alcohol, nix18,
+    abv, contains alcohol, drink responsibly
   except: >
-    sans alcool, non alcoolise*, verre a vin, verre a biere, verre a whisky, flute a champagne,
-    lie de vin, vinaigre de vin, vinaigre de cidre, vanille bourbon, couleur champagne,
-    couleur cognac, cuir cognac,
-    zonder alcohol, *zwijn, gemberbier, kleur champagne, kleur cognac, leer cognac, cognac leer,
-    cognac leren, *knuffel beer, pluche beer, pluchen beer, teddy beer, kleine beer, bruine beer,
-    de beer, met beer, beer knuffel*,
-    alcohol free, non alcoholic, ginger beer, root beer, wine glass*, beer glass*, cider vinegar,
-    bourbon vanilla, cognac leather
+    0 % vol, 0.0 % vol, 0.3 % vol, 0.5 % vol, 0 % alc*, 0.0 % alc*, 0.5 % alc*, 0 % d'alcool,
+    0 % abv, 0.0 % abv, 0.5 % abv, alcoholpercentage 0.0, alcoholpercentage 0
   categories: >
     499676, 414, 417, 421, 1671, 1926, 2107, 2220, 2364, 2605, 2933, 5725, 5887, 6761, 7486, 502976,
     505761, 543536, 543537, 543642, 543643
-  occasions: fathers_day, new_year, housewarming, retirement
-  onlyRelationships: partner, parent, sibling, friend, colleague, self
+  occasions: &toasts fathers_day, new_year, housewarming, retirement
+  onlyRelationships: &adults partner, parent, sibling, friend, colleague, self
+  adultsOnly: true
+
+- name: Alcohol, by its name
+  words: >
+    alcool, alcoolise*, vin, champagne, cremant, biere, cidre, spiritueux, rhum, liqueur,
+    eau de vie, armagnac, calvados, pastis, absinthe, hydromel, genievre, peket, jeu a boire,
+    bordeaux 75cl, bordeaux 75 cl, bordeaux rouge, bourgogne rouge, bourgogne blanc, saint emilion, chateau margaux,
+    pomerol, medoc, sauternes, beaujolais, chateauneuf du pape, cotes du rhone, muscadet,
+    alcohol, alcoholische, *wijn, wijnen, wijnpakket*, wijnbox*, wijngeschenk*, wijnproeverij*,
+    wijnabonnement*, bier, *bieren, speciaalbier*, abdijbier*, streekbier*, witbier, bokbier,
+    kerstbier, bierpakket*, bierbox*, biermand*, bierproeverij*, bierbrouw*, trappist*, geuze,
+    gueuze, *likeur, *likeuren, *jenever, sterke drank*, gedistilleerd*, wodka, drankspel*,
+    alcoholic, wine, beers, craft beer, lager, pale ale, ipa, cider, liquor, spirits, brandy,
+    drinking game,
+    whisky, whiskey, whiskies, single malt, bourbon, gin, rum, vodka, tequila, mezcal, grappa, soju,
+    prosecco, sherry, vermouth, limoncello, amaretto, merlot, cabernet, chardonnay, sauvignon,
+    pinot, riesling, syrah, chablis, sancerre, chianti, rioja, aperol, baileys, ricard, cointreau,
+    jack daniel, duvel, leffe, moet chandon, veuve clicquot, ruinart, dom perignon
+  except: >
+    verre a vin, verre a biere, verre a whisky, verre a gin, verre a rhum, verre a liqueur,
+    chope a biere, chope de biere, flute a champagne, coupe a champagne, seau a champagne,
+    seau a vin, carafe a vin, carafe a whisky, pierre a whisky, aerateur de vin, bouchon a vin,
+    accessoire vin, accessoire a vin, lie de vin, vinaigre de vin, vinaigre de cidre,
+    vanille bourbon, couleur champagne, coloris champagne, or champagne,
+    *zwijn, wijn accessoire, wijn glazen, bier glazen, whisky glas, whisky glazen, whisky stenen,
+    gin tonic glas, gin tonic glazen, champagne glazen, champagne koeler, wijn koeler,
+    kleur champagne, bourbon vanille,
+    wine glass*, beer glass*, whisky glass*, whiskey glass*, gin glass*, champagne glass*,
+    champagne flute, whisky stone, wine cooler, wine rack, wine stopper, wine accessor*,
+    cider vinegar, bourbon vanilla, gin rummy, champagne gold,
+    non alcoolise*, non alcoholic, niet alcoholische, sans alcool, zonder alcohol, alcohol free
+  unless: &alcoholFree >
+    sans alcool, desalcoolise*, alcoholvrij*, zonder alcohol, alcohol free, non alcoholic, 0.0
+  occasions: *toasts
+  onlyRelationships: *adults
+  adultsOnly: true
+
+- name: Alcohol, by words that other things share
+  words: >
+    cognac, porto, cava, sake, stout, tripel, beer, grand cru, premier cru, cuvee, brut 75cl,
+    brut 75 cl, aoc 75cl, aoc 75 cl
+  mentions: >
+    bouteille de vin, bouteille de champagne, bouteille de biere, vin rouge, vin blanc, vin rose,
+    cepage, fles wijn, rode wijn, witte wijn, fles champagne, fles cava, fles prosecco,
+    bottle of wine, bottle of champagne, red wine, white wine
+  except: ginger beer, root beer, sake of, goodness sake, couleur cognac, kleur cognac, de beer
+  unless:
+    - *alcoholFree
+    - >
+      verre, carafe, tire bouchon, decapsuleur, seau, chocolat, cafe, cuir, sac, ceinture,
+      portefeuille, chaussure, bottine, livre, affiche, puzzle,
+      *glas, *glazen, *karaf, kurkentrekker, *opener, *koeler, wijnrek, *thermometer, chocolade,
+      koffie, leer, leren, tas, *tassen, handtas, riem, portemonnee, knuffel*, *knuffel, pluche*,
+      baby*, *lamp, *lampje, *puzzel, *boek,
+      glass, glasses, decanter, corkscrew, cooler, chocolate, coffee, leather, bag, belt, wallet,
+      teddy, book, poster
+  occasions: *toasts
+  onlyRelationships: *adults
   adultsOnly: true
 
 - name: Tobacco
@@ -64,12 +102,13 @@
     smoking accessories, snus, cannabis, cbd
   mentions: nicotine
   except: >
-    beverages tobacco, boissons et tabac, dranken en tabak, couleur tabac, allume cigare,
+    beverages tobacco, boissons et tabac, dranken en tabak, drinken en tabak, shag rug, couleur tabac, allume cigare,
     pantalon cigarette, cigarette russe, sigarettenaansteker*
+  unless: eau de toilette, eau de parfum, bougie, geurkaars, candle
   categories: >
     435, 600, 3151, 3682, 3741, 3916, 4082, 4091, 6878, 6879, 6880, 6881, 6882, 499963, 500007,
     543634, 543635
-  onlyRelationships: partner, parent, sibling, friend, colleague, self
+  onlyRelationships: *adults
   adultsOnly: true
 
 - name: Weapons
@@ -78,38 +117,41 @@
     poing americain, matraque, lacrymogene, couteau de chasse, couteau de survie, couteau de combat,
     couteau de lancer, couteau de poche, couteau pliant, couteau papillon, couteau suisse,
     feu d'artifice, petard,
-    wapen, vuurwapen*, pistool, luchtpistool, luchtdruk*, luchtbuks, geweer, geweren, luchtgeweer,
+    wapen, vuurwapen*, pistool, luchtpistool, luchtdrukpistool, luchtdrukgeweer, luchtdrukwapen, luchtbuks, geweer, geweren, luchtgeweer,
     munitie, kruisboog, zwaard, zwaarden, dolk, boksbeugel, jachtmes*, zakmes*, werpmes*,
     vlindermes*, survivalmes*, vuurwerk,
     weapon, firearm, gun, pistol, rifle, shotgun, ammunition, crossbow, sword, dagger, machete,
     brass knuckles, pepper spray, hunting kni*, survival kni*, combat kni*, throwing kni*,
     pocket kni*, folding kni*, army kni*, firework,
-    revolver, airsoft, katana, nunchaku, shuriken, taser
+    revolver, airsoft, paintball, opinel, katana, nunchaku, shuriken, taser
   except: >
     pistolet a eau, pistolet a colle, pistolet de massage, fusil a aiguiser, sabre laser,
-    epee en bois, epee en mousse, beton arme, houten zwaard, massage pistool, luchtdrukmeter,
+    epee en bois, epee en mousse, beton arme, houten zwaard, massage pistool, gun jezelf, gun je,
     water gun, water pistol, glue gun, massage gun, bubble gun, toy sword, toy weapon, gun metal,
-    guns n roses, top gun
+    guns n roses, top gun, machine gun kelly
+  unless: lego, playmobil, nerf, figurine, deguisement, jouet, speelgoed*, toy
   categories: >
     780, 220, 221, 726, 727, 781, 782, 1049, 1340, 1783, 1806, 1822, 2214, 2443, 3092, 3093, 3234,
     3332, 3437, 3495, 3505, 3666, 3694, 3715, 3833, 3924, 4914, 5067, 5311, 6109, 7175, 7567,
     499824, 499825, 499834, 499853, 499854, 499855, 499856, 499857, 499953, 500048, 503021, 503026,
     505762
-  onlyRelationships: partner, parent, sibling, friend, colleague, self
+  onlyRelationships: *adults
   adultsOnly: true
 
 - name: Adult products
   words: >
-    coquin, coquine, godemiche*, gode, vibromasseur, masturbateur, lubrifiant intime, preservatif,
-    stimulateur clitorid*,
+    coffret coquin, jeu coquin, cadeau coquin, des coquins, godemiche*, gode, vibromasseur, masturbateur, lubrifiant intime, preservatif,
+    stimulateur clitorid*, oeuf vibrant, anneau vibrant, anneau penien, boule de geisha,
     seks*, glijmiddel, condoom, piemel*, ondeugend*,
     sex, condom, masturbator, butt plug, adult toy,
-    erot*, sexy, sexshop, porn*, penis*, bondage, bdsm, striptease, plug anal, 18+
+    erot*, sexy, sexshop, porn*, penis*, bondage, bdsm, striptease, plug anal, cockring, womanizer,
+    satisfyer, fleshlight, 18+
   mentions: >
     interdit aux mineurs, interdit aux moins de 18, reserve aux adultes, sextoy, erotique, orgasme,
     alleen voor volwassenen, vanaf 18 jaar, seksspeel*, erotisch*,
     adults only, sex toy, erotic, orgasm, dildo, vibrator, kamasutra, kama sutra
   except: sex pistols, 18+ mois, 18+ maanden, 18+ months
+  unless: lego
   categories: Mature, 772, 773, 774, 776, 778, 779, 4060, 5055, 6040, 6536
   occasions: valentines, anniversary
   onlyRelationships: partner, self
@@ -123,7 +165,7 @@
     newborn, teether, rattle, pacifier
   except: >
     baby foot, babyfoot, babyliss, babydoll, baby doll, baby blue, babyblauw*, bleu bebe, baby yoda,
-    pierre de naissance, annee de naissance, fleur de naissance, geboortesteen, geboortejaar,
+    pierre de naissance, annee de naissance, date de naissance, geboortedatum, fleur de naissance, geboortesteen, geboortejaar,
     geboortebloem, geboortedag
   ageGroups: newborn, infant
   onlyOccasions: birth, baptism
@@ -137,7 +179,7 @@
   except: >
     be kind, of a kind, sex toy, adult toy, dog toy, cat toy, pet toy, jouet pour chien,
     jouet pour chat, hondenspeelgoed, kattenspeelgoed, seksspeelgoed, comme des garcons,
-    vie de garcon
+    vie de garcon, toys games, toys and games, jeux et jouets, jeux jouets, speelgoed en spellen
   ageGroups: toddler, kids
   occasions: saint_nicholas, easter, communion, eid, hanukkah
   onlyRelationships: child

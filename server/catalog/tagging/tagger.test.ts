@@ -47,6 +47,11 @@ describe('the standard rules', () => {
     expect(tagsOf('Scooter', { ageGroup: 'Kids' }).relationships).toEqual(['child']);
   });
 
+  it('offer a board game to grown-ups too, though Google files it under toys', () => {
+    const categories = ['Toys & Games > Games > Board Games'];
+    expect(tagsOf('Catan', { categories }).relationships).toContain('friend');
+  });
+
   it.each<[string, Partial<Gift>?]>([
     ['Coffret de bières belges'],
     ['Mousserende schuimwijn'],
@@ -58,6 +63,18 @@ describe('the standard rules', () => {
     ['Couteau de chasse'],
     ['Airsoft rifle'],
     ['Erotisch dobbelspel'],
+    ['Château Margaux 2015'],
+    ['Moët & Chandon Impérial'],
+    ["Jack Daniel's Honey 70 cl"],
+    ['Cognac XO'],
+    ['Peluche et champagne'],
+    ['Speciaalbier met glas'],
+    ['Belgian beer hamper'],
+    ['Coffret 2 verres à vin', { descriptions: ['Et sa bouteille, 40,0 % vol.'] }],
+    ['Panier gourmand', { descriptions: ['Foie gras et une bouteille de vin.'] }],
+    ['Satisfyer Pro 2'],
+    ['Zakmes met gravure'],
+    ['Cigarette électronique'],
   ])('hide "%s" from minors', (title, more) => {
     expect(tagsOf(title, more).adultsOnly).toBe(true);
   });
@@ -68,6 +85,27 @@ describe('the standard rules', () => {
     ['Écharpe lie-de-vin'],
     ['Waterpistool'],
     ['Knuffel beer'],
+    ['Nachtlampje beer'],
+    ['Verres à vin rouge', { descriptions: ['Pour tout vin rouge et chaque cépage.'] }],
+    ['Wijnglazen, set van 6', { descriptions: ['Voor rode wijn.'] }],
+    ['Red wine glasses'],
+    ['Tire-bouchon', { descriptions: ['Ouvre une bouteille de vin sans effort.'] }],
+    ['Bière sans alcool', { descriptions: ['0,0 % vol.'], categories: ['Bières'] }],
+    ['Alcoholvrije gin'],
+    ['Non-alcoholic wine'],
+    ['Coffret du barbier'],
+    ['Terrine de gibier'],
+    ['Chocolats grand cru'],
+    ['Sac en cuir cognac'],
+    ['Couteau de cuisine'],
+    ['Koksmes 20 cm'],
+    ['Kitchen knife'],
+    ['LEGO Bouquet de fleurs 18+'],
+    ['Pistolet Nerf'],
+    ['Tobacco Vanille eau de parfum'],
+    ['Gun jezelf rust'],
+    ['Doudou petit coquin'],
+    ['Thee', { categories: ['Eten, drinken en tabak > Dranken'] }],
     ['Unisex vintage sneakers', { ageGroup: 'adult' }],
   ])('leave "%s" to everyone', (title, more) => {
     expect(tagsOf(title, more).adultsOnly).toBe(false);

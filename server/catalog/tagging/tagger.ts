@@ -1,9 +1,7 @@
-import { LRUCache } from 'lru-cache';
-
 import { occasions, type Occasion } from '@gift-discovery/domain/occasions';
 import { relationships, type Relationship } from '@gift-discovery/domain/vocabulary';
 
-import { phraseFinder, type Hit } from './phrases';
+import { phraseFinder, phraseSieve, type Hit } from './phrases';
 import type { Rule } from './rules';
 
 export interface Gift {
@@ -24,82 +22,90 @@ export type Tagger = (gift: Gift) => Tags;
 
 interface Clue {
   rule: Rule;
-  isException: boolean;
+  kind: 'words' | 'mentions' | 'except' | 'unless';
 }
 
-function clueFinder(rules: Rule[], wanted: (rule: Rule) => string[]): (text: string) => Rule[] {
+function clueFinder(rules: Rule[], kinds: Clue['kind'][]): (text: string) => Clue[] {
   const find = phraseFinder(
-    rules.flatMap((rule) => [
-      ...wanted(rule).map((phrase): [string, Clue] => [phrase, { rule, isException: false }]),
-      ...rule.except.map((phrase): [string, Clue] => [phrase, { rule, isException: true }]),
-    ]),
+    rules.flatMap((rule) =>
+      kinds.flatMap((kind) => rule[kind].map((phrase): [string, Clue] => [phrase, { rule, kind }])),
+    ),
   );
   const cancels = (exception: Hit<Clue>, hit: Hit<Clue>): boolean =>
-    exception.label.isException &&
+    exception.label.kind === 'except' &&
     exception.label.rule === hit.label.rule &&
-    exception.start <= hit.start &&
-    exception.end >= hit.end;
+    exception.start < hit.end &&
+    exception.end > hit.start;
 
   return (text) => {
     const hits = text ? find(text) : [];
     return hits
-      .filter((hit) => !hits.some((other) => cancels(other, hit)))
-      .map((hit) => hit.label.rule);
+      .filter((hit) => hit.label.kind === 'unless' || !hits.some((other) => cancels(other, hit)))
+      .map((hit) => hit.label);
   };
 }
 
-/** Any rule that says "only these" overrules those that merely add. */
-function choose<Name>(vocabulary: readonly Name[], only: Name[], added: Name[]): Name[] {
-  return vocabulary.filter((name) => (only.length > 0 ? only : added).includes(name));
-}
-
-function tagsOf(rules: Rule[]): Tags {
-  return {
-    occasions: choose(
-      occasions,
-      rules.flatMap((rule) => rule.onlyOccasions),
-      rules.flatMap((rule) => rule.occasions),
-    ),
-    relationships: choose(
-      relationships,
-      rules.flatMap((rule) => rule.onlyRelationships),
-      rules.flatMap((rule) => rule.relationships),
-    ),
-    adultsOnly: rules.some((rule) => rule.adultsOnly),
+/** Gives the names that some rules choose. Any that says "only these" overrules those that add. */
+function chooser<Name>(
+  vocabulary: readonly Name[],
+  only: (rule: Rule) => Name[],
+  added: (rule: Rule) => Name[],
+): (rules: Rule[]) => Name[] {
+  return (rules) => {
+    const listed = rules.some((rule) => only(rule).length > 0) ? only : added;
+    const chosen = new Set<Name>();
+    for (const rule of rules) for (const name of listed(rule)) chosen.add(name);
+    return vocabulary.filter((name) => chosen.has(name));
   };
 }
+
+const occasionsOf = chooser(
+  occasions,
+  (rule) => rule.onlyOccasions,
+  (rule) => rule.occasions,
+);
+const relationshipsOf = chooser(
+  relationships,
+  (rule) => rule.onlyRelationships,
+  (rule) => rule.relationships,
+);
 
 export function hasClues({ words, mentions, categories, ageGroups }: Rule): boolean {
   return [words, mentions, categories, ageGroups].some((clues) => clues.length > 0);
 }
 
 export function createTagger(rules: Rule[]): Tagger {
-  const namedIn = clueFinder(rules, (rule) => [...rule.words, ...rule.mentions]);
-  const mentionedIn = clueFinder(rules, (rule) => rule.mentions);
+  const inTitle = clueFinder(rules, ['words', 'mentions', 'except', 'unless']);
+  const inCategory = clueFinder(rules, ['words', 'mentions', 'except']);
+  const inDescription = clueFinder(rules, ['mentions', 'except']);
+  const mayMention = phraseSieve(rules.flatMap((rule) => rule.mentions));
   const unconditional = rules.filter((rule) => !hasClues(rule));
   const classifying = rules.filter((rule) => rule.categories.length + rule.ageGroups.length > 0);
-  // A million products meet few combinations of rules.
-  const combined = new LRUCache<string, Tags, Rule[]>({
-    max: 10_000,
-    memoMethod: (_key, _stale, { context }) => tagsOf(context),
-  });
 
   return (gift) => {
     const ageGroup = gift.ageGroup?.toLowerCase() ?? '';
     const categories = gift.categories.map((category) => category.toLowerCase());
+    const clues = ([] as Clue[]).concat(
+      ...gift.titles.map(inTitle),
+      ...categories.map(inCategory),
+      ...gift.descriptions.filter(mayMention).map(inDescription),
+    );
+    const classified = classifying.filter(
+      (rule) =>
+        rule.ageGroups.includes(ageGroup) ||
+        categories.some((category) => rule.categories.includes(category)),
+    );
     const euros = gift.priceCents / 100;
-    const applied = unconditional
-      .concat(
-        ...gift.titles.map(namedIn),
-        ...categories.map(namedIn),
-        ...gift.descriptions.map(mentionedIn),
-        classifying.filter(
-          (rule) =>
-            rule.ageGroups.includes(ageGroup) ||
-            categories.some((category) => rule.categories.includes(category)),
-        ),
-      )
-      .filter((rule) => rule.minEuros <= euros && euros <= rule.maxEuros);
-    return combined.memo(applied.map((rule) => rules.indexOf(rule)).join(), { context: applied });
+    const applied = [...unconditional, ...classified, ...clues.map((clue) => clue.rule)].filter(
+      (rule) =>
+        rule.minEuros <= euros &&
+        euros <= rule.maxEuros &&
+        !clues.some((clue) => clue.rule === rule && clue.kind === 'unless'),
+    );
+    return {
+      occasions: occasionsOf(applied),
+      relationships: relationshipsOf(applied),
+      adultsOnly: applied.some((rule) => rule.adultsOnly),
+    };
   };
 }
