@@ -1,3 +1,6 @@
+// Ahead of UTC, so that a date which slips a day on its way through a Date fails its test.
+process.env.TZ = 'Europe/Paris';
+
 const publishedAsModules = [
   '(jest-)?react-native',
   '@react-native',

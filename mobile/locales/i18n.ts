@@ -34,7 +34,3 @@ void i18n.use(initReactI18next).init({
   // React shows every value as text. A name such as "$t(x)" or "{{x}}" must stay as it was typed.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
-
-export function currentLanguage(): Language {
-  return i18n.language as Language;
-}

@@ -131,7 +131,7 @@ test('the switch turns crash reports off', async () => {
   await openSettings();
   expect(crashReports.configure).toHaveBeenLastCalledWith({ enabled: true, userId: camille.id });
   await act(async () =>
-    fireEvent(screen.getByRole('switch', { name: 'Send crash reports' }), 'valueChange', false),
+    fireEvent(screen.getByLabelText('Send crash reports'), 'valueChange', false),
   );
   expect(crashReports.configure).toHaveBeenLastCalledWith({ enabled: false, userId: camille.id });
 });

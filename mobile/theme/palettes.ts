@@ -69,6 +69,12 @@ export const fixedColors = {
   flags: { FR: ['#21409A', '#FFFFFF', '#E1323C'], BE: ['#1A1A1A', '#FBD83A', '#E1323C'] },
 } as const;
 
+export interface Paint {
+  ink: ColorName;
+  fill?: ColorName;
+  edge?: ColorName;
+}
+
 /** Pairs of a colour and the fill that it is legible on. */
 export const tones = {
   brand: { ink: 'brand', fill: 'brandWash' },
@@ -79,5 +85,5 @@ export const tones = {
   plain: { ink: 'text', fill: 'card' },
   accent: { ink: 'brand', fill: 'card' },
   solid: { ink: 'onBrand', fill: 'brand' },
-} as const satisfies Record<string, { ink: ColorName; fill: ColorName }>;
+} as const satisfies Record<string, Paint>;
 export type Tone = keyof typeof tones;

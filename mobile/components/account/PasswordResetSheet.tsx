@@ -1,18 +1,15 @@
 import { passwordResetSchema } from '@gift-discovery/domain/api/accounts';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useResetPasswordMutation } from '@/store/api/accountsApi';
 
 import { EmailField } from './EmailField';
+import { FormSheet } from './FormSheet';
 import { PasswordField } from './PasswordField';
 import { SupportRow } from './SupportRow';
 
@@ -26,20 +23,19 @@ export function PasswordResetSheet({ email, onClose }: PasswordResetSheetProps):
   const [reset] = useResetPasswordMutation();
   const form = useZodForm(passwordResetSchema, { email, code: '', newPassword: '' });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
-  const { submit, busy, error } = useSubmit(form, (values) => reset(values).unwrap(), {
+  const submission = useSubmit(form, (values) => reset(values).unwrap(), {
     invalid_credentials: { field: 'code', message: t('account.reset.wrongCode') },
     weak_password: { field: 'newPassword' },
   });
 
   return (
-    <Sheet
-      open
-      dirty={isDirty}
+    <FormSheet
       title={t('account.reset.title')}
       subtitle={t('account.reset.message')}
       onClose={onClose}
-      footer={<Button label={t('account.reset.submit')} busy={busy} onPress={submit} />}
+      submitLabel={t('account.reset.submit')}
+      control={control}
+      submission={submission}
     >
       <ListGroup>
         <SupportRow subject={t('account.reset.mailSubject')} />
@@ -59,9 +55,8 @@ export function PasswordResetSheet({ email, onClose }: PasswordResetSheetProps):
         control={control}
         name="newPassword"
         label={t('account.newPassword')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <FormError error={error} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,15 +2,13 @@ import { reauthSchema } from '@gift-discovery/domain/api/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
-import { Sheet } from '@/components/ui/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useReauthMutation } from '@/store/api/accountsApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { reauthEnded, selectIsReauthAsked } from '@/store/slices/session';
 
+import { FormSheet } from './FormSheet';
 import { PasswordField } from './PasswordField';
 
 /** Opens when the server wants a recent login. The call that it refused waits, and is then retried. */
@@ -23,25 +21,25 @@ function PasswordPrompt(): ReactNode {
   const dispatch = useAppDispatch();
   const [reauth] = useReauthMutation();
   const form = useZodForm(reauthSchema, { password: '' });
-  const { submit, busy, error } = useSubmit(form, (values) => reauth(values).unwrap(), {
+  const submission = useSubmit(form, (values) => reauth(values).unwrap(), {
     invalid_credentials: { field: 'password', message: t('account.wrongPassword') },
   });
 
   return (
-    <Sheet
-      open
+    <FormSheet
       title={t('account.reauth.title')}
       subtitle={t('errors.codes.reauth_required')}
       onClose={() => dispatch(reauthEnded({ confirmed: false }))}
-      footer={<Button label={t('account.reauth.submit')} busy={busy} onPress={submit} />}
+      submitLabel={t('account.reauth.submit')}
+      control={form.control}
+      submission={submission}
     >
       <PasswordField
         control={form.control}
         name="password"
         label={t('account.password')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <FormError error={error} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,9 @@
 import { passwordChangeSchema, type PasswordChange } from '@gift-discovery/domain/api/accounts';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@/components/account/FormSheet';
 import { PasswordField } from '@/components/account/PasswordField';
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
-import { Sheet } from '@/components/ui/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/services/toast';
@@ -17,7 +14,6 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const [changePassword] = useChangePasswordMutation();
   const form = useZodForm(passwordChangeSchema, { password: '', newPassword: '' });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
 
   async function change(values: PasswordChange): Promise<void> {
     await changePassword(values).unwrap();
@@ -25,19 +21,19 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
     onClose();
   }
 
-  const { submit, busy, error } = useSubmit(form, change, {
+  const submission = useSubmit(form, change, {
     invalid_credentials: { field: 'password', message: t('account.wrongPassword') },
     weak_password: { field: 'newPassword' },
   });
 
   return (
-    <Sheet
-      open
-      dirty={isDirty}
+    <FormSheet
       title={t('settings.password.title')}
       subtitle={t('settings.password.message')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} busy={busy} onPress={submit} />}
+      submitLabel={t('common.save')}
+      control={control}
+      submission={submission}
     >
       <PasswordField
         control={control}
@@ -52,9 +48,8 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
         control={control}
         name="newPassword"
         label={t('account.newPassword')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <FormError error={error} />
-    </Sheet>
+    </FormSheet>
   );
 }

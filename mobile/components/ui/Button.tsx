@@ -2,18 +2,12 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, size, space } from '@/theme/metrics';
-import type { ColorName } from '@/theme/palettes';
+import type { Paint } from '@/theme/palettes';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-interface Paint {
-  ink: ColorName;
-  fill?: ColorName;
-  edge?: ColorName;
-}
 
 const variants = {
   primary: { ink: 'onBrand', fill: 'brand' },

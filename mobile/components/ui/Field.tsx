@@ -9,7 +9,7 @@ import { space } from '@/theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export interface FieldCaptions {
+interface FieldCaptions {
   label: string;
   hint?: string;
   optional?: boolean;

@@ -2,16 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, size as sizes } from '@/theme/metrics';
-import type { ColorName } from '@/theme/palettes';
+import type { ColorName, Paint } from '@/theme/palettes';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
-
-interface Paint {
-  ink: ColorName;
-  fill?: ColorName;
-}
 
 const variants = {
   neutral: { ink: 'text', fill: 'well' },

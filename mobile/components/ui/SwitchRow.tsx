@@ -22,7 +22,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
       trailing={
         <Switch
           {...thumb}
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.edge, true: colors.brand }}
