@@ -1,7 +1,7 @@
 import { limits } from '@gift-discovery/domain/limits';
 
 import { Refusal } from '../http/refusal';
-import type { Slot } from './slots';
+import { packSlots, SLOT_BYTES, unpackSlots, type Slot } from './slots';
 
 /**
  * The order changes with every swipe, so a cursor cannot be a position in it. It lists the cards
@@ -16,15 +16,12 @@ export interface Cursor {
   sweepFrom?: Slot;
 }
 
-const SLOT_BYTES = 4;
 const CURSOR = /^(?:r|s(?<sweepFrom>\d{1,9}))\.(?<dealt>[\w-]*)$/;
 /** As many as fit the query's longest cursor. */
 const MOST_LISTED = 740;
 
 export function encodeCursor({ dealt, sweepFrom }: Cursor): string {
-  const bytes = Buffer.alloc(dealt.length * SLOT_BYTES);
-  dealt.forEach((slot, position) => bytes.writeInt32BE(slot, position * SLOT_BYTES));
-  return `${sweepFrom === undefined ? 'r' : `s${sweepFrom}`}.${bytes.toString('base64url')}`;
+  return `${sweepFrom === undefined ? 'r' : `s${sweepFrom}`}.${packSlots(dealt).toString('base64url')}`;
 }
 
 export function decodeCursor(text: string): Cursor {
@@ -34,9 +31,7 @@ export function decodeCursor(text: string): Cursor {
     throw new Refusal('invalid_input', 'cursor: must be a nextCursor of this list');
   }
   return {
-    dealt: Array.from({ length: bytes.length / SLOT_BYTES }, (_, position) =>
-      bytes.readInt32BE(position * SLOT_BYTES),
-    ),
+    dealt: unpackSlots(bytes),
     sweepFrom: parts.sweepFrom === undefined ? undefined : Number(parts.sweepFrom),
   };
 }

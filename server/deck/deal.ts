@@ -41,7 +41,8 @@ export function dealer(db: Db, learner: Learner, rows: Rows): Deal {
       : filtersForMe(caller, query);
 
     const { cards, next } = choosePage(await learner.knowledgeAt(history.catalogRevision), {
-      ...history,
+      answered: history.answered,
+      evidence: history.evidence,
       filters,
       cursor,
       limit: query.limit,

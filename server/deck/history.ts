@@ -1,10 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import type { Relationship } from '@gift-discovery/domain/vocabulary';
+import type { ReactionKind, Relationship } from '@gift-discovery/domain/vocabulary';
 
 import type { Db } from '../db/database';
+import { onlyRow } from '../db/only-row';
 import { remembered, type Evidence } from './ranking/evidence';
-import { slotInSql, type Slot } from './slots';
+import { slotInSql, unpackSlots, type Slot } from './slots';
 
 /** Read afresh for every page, so that no process holds anything of a user's that could go stale. */
 export interface History {
@@ -20,15 +21,17 @@ type ReadHistory = (userId: string, eventId: string | undefined) => Promise<Hist
 
 const MOST_GROUP_LIKES = 500;
 
-const user = sql.placeholder('userId');
-const event = sql.placeholder('eventId');
+// Hidden in subqueries, the values give Postgres no reason to plan each call anew.
+const user = sql`(select ${sql.placeholder('userId')}::uuid)`;
+const event = sql`(select ${sql.placeholder('eventId')}::uuid)`;
 const slot = slotInSql(sql`product_id`);
 const most = (count: number): SQL => sql.raw(`limit ${count}`);
 
-function latest(rows: SQL, kind: string, count: number): SQL {
+/** Told the limit, Postgres would sort a whole history whenever it expects a short one. */
+function latest(rows: SQL, kind: ReactionKind, count: number): SQL {
   return sql`array(
     select ${slot} from ${rows} and kind = ${sql.raw(`'${kind}'`)}
-    order by event_id desc, at desc ${most(count)}
+    order by event_id desc, at desc limit (select ${sql.raw(String(count))})
   )`;
 }
 
@@ -71,20 +74,25 @@ const firstRelationship = sql`(
 
 type Particulars = Record<'saved' | 'likedEarlier' | 'likedByGroup' | 'relationship', SQL>;
 
-function historyOf(reactions: SQL, particulars: Particulars): SQL<History> {
-  return sql`json_build_object(
-    'catalogRevision', coalesce((select revision from catalog_revision), 0),
-    'answered', array(select ${slot} from ${reactions}),
-    'relationship', ${particulars.relationship},
-    'evidence', json_build_object(
-      'superLiked', ${latest(reactions, 'superlike', remembered.superLiked)},
-      'liked', ${latest(reactions, 'like', remembered.liked)},
-      'passed', ${latest(reactions, 'pass', remembered.passed)},
-      'saved', ${particulars.saved},
-      'likedEarlier', ${particulars.likedEarlier},
-      'likedByGroup', ${particulars.likedByGroup}
-    )
-  )`;
+type Columns = Record<'answered', SQL<Uint8Array>> & Record<'rest', SQL<Omit<History, 'answered'>>>;
+
+/** The answered products come packed, since there can be tens of thousands. */
+function historyOf(reactions: SQL, particulars: Particulars): Columns {
+  return {
+    answered: sql`(select coalesce(string_agg(int4send(${slot}), ''), '') from ${reactions})`,
+    rest: sql`json_build_object(
+      'catalogRevision', coalesce((select revision from catalog_revision), 0),
+      'relationship', ${particulars.relationship},
+      'evidence', json_build_object(
+        'superLiked', ${latest(reactions, 'superlike', remembered.superLiked)},
+        'liked', ${latest(reactions, 'like', remembered.liked)},
+        'passed', ${latest(reactions, 'pass', remembered.passed)},
+        'saved', ${particulars.saved},
+        'likedEarlier', ${particulars.likedEarlier},
+        'likedByGroup', ${particulars.likedByGroup}
+      )
+    )`,
+  };
 }
 
 export function historyReader(db: Db): ReadHistory {
@@ -102,11 +110,12 @@ export function historyReader(db: Db): ReadHistory {
     likedByGroup,
     relationship: firstRelationship,
   });
-  const readOfMe = db.select({ history: ofMe }).from(oneRow).prepare('history_for_me');
-  const readOfEvent = db.select({ history: ofEvent }).from(oneRow).prepare('history_for_event');
+  const readOfMe = db.select(ofMe).from(oneRow).prepare('history_for_me');
+  const readOfEvent = db.select(ofEvent).from(oneRow).prepare('history_for_event');
 
   return async (userId, eventId) => {
-    const [row] = await (eventId ? readOfEvent : readOfMe).execute({ userId, eventId });
-    return (row as { history: History }).history;
+    const read = eventId ? readOfEvent : readOfMe;
+    const { answered, rest } = onlyRow(await read.execute({ userId, eventId }));
+    return { ...rest, answered: unpackSlots(answered) };
   };
 }

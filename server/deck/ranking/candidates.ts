@@ -14,10 +14,12 @@ export function takeWithTerms(
   terms: Term[],
   shift: number,
 ): Slot[] {
-  return terms.flatMap((term) => {
+  const taken: Slot[] = [];
+  for (const term of terms) {
     const slots = content.slotsWith(term);
     const start = Math.floor(shift * Math.max(0, slots.length - MOST_LOOKED_AT));
     const looked = slots.subarray(start, start + MOST_LOOKED_AT);
-    return matches.takeAmong(looked, tuning.candidatesPerTerm);
-  });
+    taken.push(...matches.takeAmong(looked, tuning.candidatesPerTerm));
+  }
+  return taken;
 }

@@ -66,10 +66,12 @@ export class Variety {
 
   private readonly fitsTaste: Rule = (slot) => this.content.hasAnyOf(slot, this.leanings.themes);
 
-  private readonly isNoTwin: Rule = (slot) =>
-    this.row
-      .slice(0, CARDS_BETWEEN_TWINS)
-      .every((recent) => this.content.similarity(recent, slot) < TWIN_SIMILARITY);
+  private readonly isNoTwin: Rule = (slot) => {
+    for (let back = 0; back < Math.min(CARDS_BETWEEN_TWINS, this.row.length); back++) {
+      if (this.content.similarity(this.row[back] as Slot, slot) >= TWIN_SIMILARITY) return false;
+    }
+    return true;
+  };
 
   private readonly changesCategory: Rule = (slot) => {
     const category = this.content.categoryOf(slot);
