@@ -13,7 +13,7 @@ import { press } from '@/testing/user';
 
 const NOTICE = 'The person who shared it will see your first name.';
 const urlListeners = new Set<(event: { url: string }) => void>();
-let stopStore = () => undefined as void;
+let stopStore = () => {};
 
 afterEach(() => stopStore());
 

@@ -100,7 +100,7 @@ export const sharing: typeof english = {
     note: 'Petit mot',
     noteHint: 'Il accompagne votre suggestion, avec votre prénom.',
     surprise: 'En faire une surprise',
-    surpriseHint: 'Les autres proches la voient. Pas {{name}}.',
+    surpriseHint: 'Visible par les autres proches, pas par {{name}}.',
     send: 'Envoyer la suggestion',
     sent: 'Suggestion envoyée',
   },
