@@ -29,6 +29,7 @@ it.each([
   ['PUBLIC_URL', 'gifts.example'],
   ['PUBLIC_URL', 'https://gifts.example/app'],
   ['DATABASE_URL', 'mysql://localhost'],
+  ['DATABASE_URL', 'postgres://gifts:p#ss@localhost/gifts'],
   ['TRUSTED_PROXIES', 'true'],
   ['ANDROID_FINGERPRINTS', 'AB:CD'],
 ])('refuses %s=%s by name', (name, value) => {

@@ -49,18 +49,22 @@ const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be add
 
 const environmentSchema = z.object({
   NODE_ENV: z.string().optional(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
   BACKUP_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://', abort: true })
+    .refine(
+      (url) => URL.canParse(url),
+      'is not an address: percent-encode any # / ? or @ in its password',
+    )
     .optional(),
   PUBLIC_URL: origin.optional(),
   SUPPORT_EMAIL: z.email().optional(),
-  REAUTH_SECONDS: z.coerce.number().min(0).default(300),
-  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  REAUTH_SECONDS: z.coerce.number('must be a number').min(0).default(300),
+  RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive().default(1),
   TRUSTED_PROXIES: listOf(proxy).default([]),
   RETAILER_A_NAME: z.string().default('Boutique A'),
   RETAILER_B_NAME: z.string().default('Boutique B'),

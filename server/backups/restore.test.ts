@@ -90,7 +90,7 @@ it('does not bring back what was deleted or revoked since', async () => {
   expect(ledger).not.toMatch(new RegExp(`${gone.ana.id}|${link.token}`));
 });
 
-it('refuses a backup that is cut short, renamed or too old, and changes nothing', async () => {
+it('refuses a backup that is cut short, renamed, parted from its ledger or too old, and changes nothing', async () => {
   const before = await restoredRows();
   const file = await backUp(server.context);
   const cut = path.join(settings.dataDir, backupName(new Date()));
@@ -100,6 +100,9 @@ it('refuses a backup that is cut short, renamed or too old, and changes nothing'
 
   await expect(restoreFrom(cut)).rejects.toThrow('Cannot read');
   await expect(restoreFrom(renamed)).rejects.toThrow('keep its name');
+  const moved = path.join(settings.dataDir, path.basename(file));
+  await copyFile(file, moved);
+  await expect(restoreFrom(moved)).rejects.toThrow('not in BACKUP_DIR');
   server.clock.advance(31 * 24 * 60 * 60 * 1000);
   await expect(restoreFrom(file)).rejects.toThrow('over 30 days old');
   expect(await restoredRows()).toEqual(before);

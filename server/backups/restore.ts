@@ -1,3 +1,6 @@
+import { realpath } from 'node:fs/promises';
+import path from 'node:path';
+
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
@@ -61,6 +64,13 @@ export async function restore(
   if (backupTime < oldestKept(now())) {
     throw new OperatorError(
       `This backup is over ${RETENTION_DAYS} days old. The deletions made since are no longer on record, so it cannot be restored.`,
+    );
+  }
+  if (
+    (await realpath(path.dirname(file))) !== (await realpath(settings.backupDir).catch(() => ''))
+  ) {
+    throw new OperatorError(
+      `This backup is not in BACKUP_DIR (${settings.backupDir}), whose ledger keeps deleted accounts from coming back. Set BACKUP_DIR to the folder that holds both.`,
     );
   }
 

@@ -12,7 +12,7 @@ import {
 } from '@gift-discovery/domain/vocabulary';
 
 import { fields, simplifyName, type ColumnChoice } from '../catalog/feed/columns';
-import { importFeed, type ImportOrder, type ImportSummary } from '../catalog/import/import-feed';
+import type { ImportOrder, ImportSummary } from '../catalog/import/import-feed';
 import { importReport } from '../catalog/reports';
 import type { Db } from '../db/database';
 import { OperatorError } from '../operator-error';
@@ -61,6 +61,7 @@ async function importWithProgress(
   order: ImportOrder,
   shell: Shell,
 ): Promise<ImportSummary> {
+  const { importFeed } = await import('../catalog/import/import-feed');
   const sizes = await Promise.all(order.files.map(sizeOf));
   const sizeOfFirst = (count: number): number =>
     sizes.slice(0, count).reduce((sum, size) => sum + size, 0);

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
+import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import { productSchema } from '@gift-discovery/domain/api/products';
@@ -63,6 +64,13 @@ describe('catalog import', () => {
     await catalog(['import', await save([item('a')]), ...forFrance, '--rules', rules]);
     expect(JSON.parse((await catalog(['export'])).output).occasions).toEqual(['eid']);
   });
+});
+
+it('tells of a failing database without its query or a stack', async () => {
+  const { db } = server.context;
+  await db.execute(sql`alter table products add constraint cheap check (title <> 'Gift dear')`);
+  const { complaint } = await catalog(['import', await save([item('dear')]), ...forFrance]);
+  expect(complaint).toMatch(/The database failed: .*"cheap"\n$/);
 });
 
 it('exports each active product as a line of JSON, sorted by id', async () => {

@@ -4,10 +4,8 @@ import { readFile } from 'node:fs/promises';
 import { InvalidArgumentError, type Command } from 'commander';
 
 import { measureCoverage } from '../catalog/coverage';
-import { loadDemo } from '../catalog/demo/load';
 import { exportProducts } from '../catalog/export';
 import { coverageReport, importReport } from '../catalog/reports';
-import { standardRulesFile } from '../catalog/tagging/rules';
 import type { Context } from '../context';
 import { products } from '../db/schema/catalog';
 import { addImportCommand } from './catalog-import';
@@ -31,7 +29,12 @@ export function addCatalogCommands(program: Command, shell: Shell): void {
   catalog
     .command('demo')
     .description('load the demo catalog')
-    .action(() => shell.withContext(async ({ db }) => print(importReport(await loadDemo(db)))));
+    .action(() =>
+      shell.withContext(async ({ db }) => {
+        const { loadDemo } = await import('../catalog/demo/load');
+        await print(importReport(await loadDemo(db)));
+      }),
+    );
   catalog
     .command('export')
     .description('print each active product as one line of JSON, sorted by id')
@@ -52,10 +55,13 @@ export function addCatalogCommands(program: Command, shell: Shell): void {
   catalog
     .command('rules')
     .description('print the standard tagging rules, to copy and edit')
-    .action(async () => void shell.out.write(await readFile(standardRulesFile)));
+    .action(async () => {
+      const { standardRulesFile } = await import('../catalog/tagging/rules');
+      shell.out.write(await readFile(standardRulesFile));
+    });
 }
 
 export async function loadDemoIfEmpty({ db }: Context): Promise<void> {
   const [product] = await db.select({ id: products.id }).from(products).limit(1);
-  if (!product) await loadDemo(db);
+  if (!product) await (await import('../catalog/demo/load')).loadDemo(db);
 }

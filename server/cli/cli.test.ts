@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { expect, it } from 'vitest';
 
@@ -24,4 +26,12 @@ it('lets one process hold the embedded database, and has it carry out commands',
 
     expect(await server.stop()).toBe(0);
     expect(JSON.parse(await command('user', 'export', email)).user.name).toBe('Zoé');
+  }));
+
+it('does not start on a backup folder that it cannot write, and says so in one line', () =>
+  withScratch(async (DATA_DIR) => {
+    const BACKUP_DIR = path.join(fileURLToPath(import.meta.url), 'backups');
+    await expect(runCommand(['serve'], { DATA_DIR, BACKUP_DIR })).rejects.toMatchObject({
+      stderr: expect.stringMatching(/^The system refused: .*backups.*\n$/),
+    });
   }));

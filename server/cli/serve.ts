@@ -1,8 +1,11 @@
+import { access, constants } from 'node:fs/promises';
+
 import { finishRestore } from '../backups/restore';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
 import { buildApp } from '../http/app';
 import { startHousekeeping } from '../jobs/housekeeping';
+import { makeLedgerFolder } from '../privacy/ledger';
 import { openLog } from '../privacy/log';
 import type { Settings } from '../settings';
 import { loadDemoIfEmpty } from './catalog';
@@ -10,8 +13,11 @@ import { listen } from './listen';
 import { acceptCommands } from './relay';
 
 export async function serve(settings: Settings): Promise<void> {
+  // No account can be deleted while the ledger cannot be written.
+  await access(await makeLedgerFolder(settings), constants.W_OK);
+  const log = await openLog(settings);
   const { db, close } = await openDatabase(settings);
-  const context: Context = { db, settings, log: await openLog(settings), now: () => new Date() };
+  const context: Context = { db, settings, log, now: () => new Date() };
   await finishRestore(context);
 
   const isEmbedded = !settings.databaseUrl;

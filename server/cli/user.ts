@@ -1,6 +1,5 @@
 import type { Command } from 'commander';
 
-import { issueResetCode } from '../accounts/reset-codes';
 import type { Context } from '../context';
 import { eraseAccount } from '../privacy/erase';
 import { exportUser } from '../privacy/export';
@@ -53,6 +52,7 @@ export function addUserCommands(program: Command, shell: Shell): void {
     'reset-code',
     'print a single-use code for "Forgot password"',
     async (context, { id }) => {
+      const { issueResetCode } = await import('../accounts/reset-codes');
       const { code, expiresAt } = await issueResetCode(context, id);
       shell.err.write(
         `Valid once, until ${expiresAt}. Send it only to the account's own address.\n`,

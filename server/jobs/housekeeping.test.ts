@@ -58,10 +58,12 @@ it('keeps a backup, a log and the ledger for 30 days, even when backups fail', a
   expect(await stored()).toEqual(['.gz', '.txt', '.log', '.jsonl']);
 
   server.clock.advance(3 * DAY_MS);
+  const complain = vi.spyOn(console, 'error').mockReturnValue();
   await keepHouse({
     ...server.context,
     settings: { ...settings, databaseUrl: 'postgres://nobody@%2Fnowhere/none' },
   });
   expect(await stored()).toEqual(['.txt']);
   expect(server.logLines.join('')).toContain('"chore":"backup"');
+  expect(complain).toHaveBeenCalledWith(expect.stringContaining('The daily backup failed'));
 });

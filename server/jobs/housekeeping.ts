@@ -6,6 +6,8 @@ import { onceADay } from './once-a-day';
 
 const FIRST_ROUND_MS = 5 * 60_000;
 const ROUND_MS = 60 * 60_000;
+/** The log holds no error's message, and nobody reads it until a backup is needed. */
+const BACKUP_FAILED = 'The daily backup failed. Run "gift-discovery backup" to see why.';
 
 /** Each chore runs whether or not the one before it worked. */
 export async function keepHouse(context: Context): Promise<void> {
@@ -15,7 +17,10 @@ export async function keepHouse(context: Context): Promise<void> {
     backup: () => onceADay(context, 'backup', () => backUp(context)),
   };
   for (const [chore, run] of Object.entries(chores)) {
-    await run().catch((err: unknown) => context.log.error({ err, chore }, 'housekeeping failed'));
+    await run().catch((err: unknown) => {
+      context.log.error({ err, chore }, 'housekeeping failed');
+      if (chore === 'backup') console.error(BACKUP_FAILED);
+    });
   }
 }
 

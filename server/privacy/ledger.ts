@@ -30,6 +30,12 @@ export function ledgerFolder({ backupDir }: Settings): string {
   return path.join(backupDir, 'ledger');
 }
 
+export async function makeLedgerFolder(settings: Settings): Promise<string> {
+  const folder = ledgerFolder(settings);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  return folder;
+}
+
 /**
  * Notes a deletion or revocation beside the backups, so that restoring one cannot undo it. Call it
  * before the change commits. A link's id is its token.
@@ -41,16 +47,14 @@ export async function recordErasure({ settings, now }: Context, erasure: Erasure
     id: digest(erasure.id),
     userId: 'userId' in erasure ? digest(erasure.userId) : undefined,
   };
-  const folder = ledgerFolder(settings);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const folder = await makeLedgerFolder(settings);
   // A file per process, because appends from several hosts to a shared folder can interleave.
   const file = path.join(folder, `${entry.at.slice(0, 10)}.${WRITER}.jsonl`);
   await appendFile(file, `${JSON.stringify(entry)}\n`, { flush: true });
 }
 
 export async function readLedger(settings: Settings, since: Date): Promise<LedgerEntry[]> {
-  const folder = ledgerFolder(settings);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const folder = await makeLedgerFolder(settings);
   const files = (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
   const texts = await Promise.all(files.map((name) => readFile(path.join(folder, name), 'utf8')));
   return (
