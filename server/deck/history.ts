@@ -8,7 +8,7 @@ import { remembered, type Evidence } from './ranking/evidence';
 import { slotInSql, unpackSlots, type Slot } from './slots';
 
 /** Read afresh for every page, so that no process holds anything of a user's that could go stale. */
-export interface History {
+interface History {
   catalogRevision: number;
   /** Every product with a reaction of the caller's in this context. */
   answered: Slot[];
