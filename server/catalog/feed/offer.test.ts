@@ -90,6 +90,7 @@ describe('a row is skipped, with its reason,', () => {
     [{ title: '<br>' }, /no title/],
     [{ title: 'Caf\uFFFD' }, /garbled/],
     [{ description: 'CafÃ©' }, /garbled/],
+    [{ title: 'CafŽ' }, /garbled/],
     [{ id: '5,06011E+12' }, /spreadsheet rounded/],
     [{ occasions: 'birthday, halloween' }, /unknown occasion/],
     [{ countries: 'BE' }, /not sold in these countries/],

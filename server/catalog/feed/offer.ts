@@ -31,7 +31,7 @@ export type Offer = { itemId: string; groupId: string | null } & Omit<
 const LONGEST_LINE = 200;
 const LONGEST_DESCRIPTION = 2000;
 /** What is left of an accent that was read in the wrong encoding. */
-const GARBLED = /\uFFFD|Ã[©¨ª«®¯´§]|â€/;
+const GARBLED = /\uFFFD|Ã[©¨ª«®¯´§]|â€|[a-z]Ž|¤/;
 
 const readCountries = listReader(countries, 'country');
 const readOccasions = listReader(occasions, 'occasion');

@@ -146,6 +146,11 @@ describe('networks’ formats', () => {
     ]);
   });
 
+  it('reads all of an item’s product types', async () => {
+    const types = '<g:product_type>Gifts</g:product_type><g:product_type>Wine</g:product_type>';
+    expect(await cellsOf(rss(`<item>${types}</item>`))).toEqual([{ category: 'Gifts, Wine' }]);
+  });
+
   it('knows Google’s fields under any prefix, and no other namespace’s', async () => {
     const text = `<rss xmlns:gs="http://base.google.com/ns/1.0"><item>
       <c:price>8 EUR</c:price><gs:price currency="GBP">30</gs:price></item></rss>`;

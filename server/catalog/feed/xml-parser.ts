@@ -11,11 +11,19 @@ interface Item {
 }
 
 const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0/;
+const SHELF_TAG = 'product_type';
 const ITEM_TAGS = new Set(['item', 'entry']);
 
 /** Google's prefix is the feed's to choose, but `media:title` and `c:price` are other things. */
 function nameOf(tag: string, googlePrefix: string): string {
   return tag.startsWith(googlePrefix) ? tag.slice(googlePrefix.length) : tag;
+}
+
+/** A product may be on several shelves, and any of them may be the one that says "wine". */
+function withAllShelves({ names, values }: Item): string[] {
+  const first = names.indexOf(SHELF_TAG);
+  if (first === names.lastIndexOf(SHELF_TAG)) return values;
+  return values.with(first, values.filter((_, index) => names[index] === SHELF_TAG).join(', '));
 }
 
 /** Reads Google Merchant's RSS or Atom. Only an item's own children count, not its shipping's. */
@@ -58,7 +66,7 @@ export function xmlParser(choices: ColumnChoice[]): FeedParser {
       depthInItem--;
     } else if (item) {
       const layout = layouts.memo(item.names.join(' '));
-      rows.push({ line: item.line, cells: cellsOf(item.values, layout) });
+      rows.push({ line: item.line, cells: cellsOf(withAllShelves(item), layout) });
       item = undefined;
     }
   });

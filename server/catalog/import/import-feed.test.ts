@@ -58,6 +58,20 @@ describe('cards', () => {
   });
 });
 
+it('keeps each row’s cells together, whatever characters they hold', async () => {
+  const odd = 'a\x1fb';
+  await load([
+    item('a', { title: odd, brand: odd, title_nl: odd, link: `https://shop.example/${odd}` }),
+    item(odd),
+    item('c', { item_group_id: odd }),
+    item('d', { description: '{"NULL", \\ }' }),
+  ]);
+  expect(await catalog()).toMatchObject([
+    { title: 'ab', brand: 'ab', buyUrl: 'https://shop.example/a%1Fb' },
+    { title: 'Gift d', brand: '', description: '{"NULL", \\ }' },
+  ]);
+});
+
 describe('ids', () => {
   it('are dense, in the order of the feed’s ids, however often it is imported', async () => {
     await load([item('b'), item('a')]);
