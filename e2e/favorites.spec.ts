@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { labelOnTop } from './support/deck';
 import { expect, test, type Account } from './support/fixtures';
-import { button, expectAccessible, openTab } from './support/screen';
+import { button, expectAccessible } from './support/screen';
 
 const tiles = (page: Page) => page.getByTestId('favorite-tile').filter({ visible: true });
 const titlesIn = async ({ api }: Account, path: string) =>

@@ -1,5 +1,5 @@
 import type { Favorite } from '@gift-discovery/domain/api/favorites';
-import { useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { selectList, selectWishesByProduct } from '@/store/copies/selectors';
 import { useAppSelector } from '@/store/hooks';
@@ -7,6 +7,7 @@ import {
   noRefinements,
   refineFavorites,
   searchFavorites,
+  searchTextOf,
   type Refinements,
 } from '@/utils/findFavorites';
 
@@ -19,10 +20,14 @@ export interface Criteria {
   refinements: Refinements;
 }
 
+const SETTLE_MS = 500;
+
 const everything: Criteria = { typed: '', audience: 'all', refinements: noRefinements };
 
 export interface FavoriteFinder {
   criteria: Criteria;
+  /** The text that `found` answers. It trails the typing, so that no key waits for the grid. */
+  searched: string;
   found: Favorite[];
   change(criteria: Partial<Criteria>): void;
   showAll(): void;
@@ -46,16 +51,26 @@ export function useFavoriteFinder(
   );
   const audience = criteria.audience === 'me' || personExists ? criteria.audience : 'all';
 
-  const meant = favorites.filter(
-    ({ product, relationIds }) =>
-      audience === 'all' ||
-      (audience === 'me' ? wishes.has(product.id) : relationIds.includes(audience)),
-  );
-  const refined = refineFavorites(meant, criteria.refinements);
+  const searched = useDeferredValue(criteria.typed);
+  const { refinements } = criteria;
+  const found = useMemo(() => {
+    const meant = favorites.filter(
+      ({ product, relationIds }) =>
+        audience === 'all' ||
+        (audience === 'me' ? wishes.has(product.id) : relationIds.includes(audience)),
+    );
+    return searchFavorites(refineFavorites(meant, refinements), searched);
+  }, [favorites, wishes, audience, refinements, searched]);
+
+  useEffect(() => {
+    const beforeTheFirstKey = setTimeout(() => favorites.forEach(searchTextOf), SETTLE_MS);
+    return () => clearTimeout(beforeTheFirstKey);
+  }, [favorites]);
 
   return {
     criteria: { ...criteria, audience },
-    found: searchFavorites(refined, criteria.typed),
+    searched,
+    found,
     change: (changed) => setCriteria((before) => ({ ...before, ...changed })),
     showAll: () => setCriteria(everything),
   };

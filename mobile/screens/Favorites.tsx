@@ -40,7 +40,7 @@ export function Favorites({ route }: TabProps<'Favorites'>): ReactNode {
       )}
       <FavoritesGrid
         favorites={finder.found}
-        criteria={finder.criteria}
+        question={JSON.stringify({ ...finder.criteria, typed: finder.searched })}
         selection={selection}
         header={<FavoritesToolbar found={finder.found} selection={selection} />}
         placeholder={<FavoritesPlaceholder list={list} finder={finder} />}

@@ -1,22 +1,24 @@
 import type { Favorite } from '@gift-discovery/domain/api/favorites';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PartnerNote } from '@/components/products/PartnerNote';
-import type { Criteria } from '@/hooks/useFavoriteFinder';
 import type { Selection } from '@/hooks/useSelection';
 import { space } from '@/theme/metrics';
 
 import { FavoriteTile } from './FavoriteTile';
 
 const HALF_GAP = space.md / 2;
+/** FlashList lays out every item that it is given, so it is given them as the user scrolls. */
+const FIRST_TILES = 40;
+const DRAW_DISTANCE = 120;
 const NARROWEST_FOR_TWO_COLUMNS = 280;
 
 interface FavoritesGridProps {
   favorites: Favorite[];
-  /** New criteria bring the grid back to its top. */
-  criteria: Criteria;
+  /** What `favorites` answer. A new question brings the grid back to its top. */
+  question: string;
   selection: Selection;
   header: ReactElement;
   placeholder: ReactElement;
@@ -26,7 +28,7 @@ interface FavoritesGridProps {
 
 export function FavoritesGrid({
   favorites,
-  criteria: { typed, audience, refinements },
+  question,
   selection: { ids, toggle },
   header,
   placeholder,
@@ -37,12 +39,20 @@ export function FavoritesGrid({
   const { width, fontScale } = useWindowDimensions();
   const columns = width / fontScale < NARROWEST_FOR_TWO_COLUMNS ? 1 : 2;
 
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [typed, audience, refinements]);
+  const [reach, setReach] = useState({ question, tiles: FIRST_TILES });
+  const tiles = reach.question === question ? reach.tiles : FIRST_TILES;
+
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+  }, [question]);
 
   return (
     <FlashList
       ref={list}
-      data={favorites}
+      data={favorites.slice(0, tiles)}
+      onEndReached={() => tiles < favorites.length && setReach({ question, tiles: tiles * 4 })}
+      onEndReachedThreshold={3}
+      drawDistance={DRAW_DISTANCE}
       numColumns={columns}
       keyExtractor={({ product }) => product.id}
       renderItem={({ item }) => (

@@ -18,7 +18,7 @@ interface FavoritesPlaceholderProps {
 export function FavoritesPlaceholder({ list, finder }: FavoritesPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const typed = finder.criteria.typed.trim();
+  const typed = finder.searched.trim();
 
   if (list.isLoading) return <SkeletonTiles />;
   if (!list.data) return <ErrorState error={list.error} onRetry={list.refresh} />;
