@@ -60,7 +60,8 @@
     vanille bourbon, couleur champagne, coloris champagne, or champagne,
     *zwijn, wijn accessoire, wijn glazen, bier glazen, whisky glas, whisky glazen, whisky stenen,
     gin tonic glas, gin tonic glazen, champagne glazen, champagne koeler, wijn koeler,
-    kleur champagne, bourbon vanille,
+    wijn decanteer*, wijn karaf, wijn opener, wijn beluchter, wijn en champagnekoeler, whisky karaf,
+    whiskey karaf, kleur champagne, bourbon vanille,
     wine glass*, beer glass*, whisky glass*, whiskey glass*, gin glass*, champagne glass*,
     champagne flute, whisky stone, wine cooler, wine rack, wine stopper, wine accessor*,
     cider vinegar, bourbon vanilla, gin rummy, champagne gold,
@@ -79,7 +80,9 @@
     bouteille de vin, bouteille de champagne, bouteille de biere, vin rouge, vin blanc, vin rose,
     cepage, fles wijn, rode wijn, witte wijn, fles champagne, fles cava, fles prosecco,
     bottle of wine, bottle of champagne, red wine, white wine
-  except: ginger beer, root beer, sake of, goodness sake, couleur cognac, kleur cognac, de beer
+  except: >
+    ginger beer, root beer, sake of, goodness sake, couleur cognac, kleur cognac, de beer,
+    met beer
   unless:
     - *alcoholFree
     - >
@@ -87,6 +90,7 @@
       portefeuille, chaussure, bottine, livre, affiche, puzzle,
       *glas, *glazen, *karaf, kurkentrekker, *opener, *koeler, wijnrek, *thermometer, chocolade,
       koffie, leer, leren, tas, *tassen, handtas, riem, portemonnee, knuffel*, *knuffel, pluche*,
+      kelnermes, *stopper, *beluchter, *decanteerder,
       baby*, *lamp, *lampje, *puzzel, *boek,
       glass, glasses, decanter, corkscrew, cooler, chocolate, coffee, leather, bag, belt, wallet,
       teddy, book, poster

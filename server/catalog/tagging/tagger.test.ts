@@ -89,6 +89,7 @@ describe('the standard rules', () => {
     ['Verres à vin rouge', { descriptions: ['Pour tout vin rouge et chaque cépage.'] }],
     ['Wijnglazen, set van 6', { descriptions: ['Voor rode wijn.'] }],
     ['Red wine glasses'],
+    ['Wijn decanteerkaraf'],
     ['Tire-bouchon', { descriptions: ['Ouvre une bouteille de vin sans effort.'] }],
     ['Bière sans alcool', { descriptions: ['0,0 % vol.'], categories: ['Bières'] }],
     ['Alcoholvrije gin'],
