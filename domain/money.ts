@@ -2,7 +2,7 @@ import { limits } from './limits';
 import type { Country, Language } from './vocabulary';
 
 export type MoneyLocale = `${Language}-${Country}`;
-export type BudgetProblem = 'budget_missing' | 'budget_unclear' | 'budget_out_of_range';
+type BudgetProblem = 'budget_missing' | 'budget_unclear' | 'budget_out_of_range';
 export type BudgetReading = { cents: number } | { problem: BudgetProblem };
 
 const CURRENCY = /^(?:€|eur(?:os?)?)|(?:€|eur(?:os?)?)$/i;

@@ -7,7 +7,7 @@ export type DateRule =
   /** The last Sunday of May, or the one after when that is Pentecost. */
   | { kind: 'frenchMothersDay' };
 
-export type Tint = 'brand' | 'amber' | 'green' | 'slate';
+type Tint = 'brand' | 'amber' | 'green' | 'slate';
 
 export interface OccasionTraits {
   /** An Ionicons glyph. */

@@ -32,13 +32,13 @@ export const deckQuerySchema = z.object({
 });
 export type DeckQuery = z.input<typeof deckQuerySchema>;
 
-export const reasonSchema = z.discriminatedUnion('kind', [
+const reasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('similar'), title: z.string().describe('What the caller liked.') }),
   z.object({ kind: z.literal('popular') }),
 ]);
 export type Reason = z.infer<typeof reasonSchema>;
 
-export const cardSchema = productSchema.extend({
+const cardSchema = productSchema.extend({
   reason: reasonSchema.nullable(),
   likedBy: z.array(z.string()).describe('Others on the event who already like it.'),
 });

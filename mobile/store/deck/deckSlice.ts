@@ -9,7 +9,7 @@ import { changeRefused, changesQueued } from '../queue/queueSlice';
 import { eventLost } from './deckPrefsSlice';
 import { emptyHand, withCardBack, withoutCard, withPage, type Hand, type Seat } from './hand';
 
-export interface Deal {
+interface Deal {
   id: string;
   /** A refresh starts the order afresh; otherwise the page follows the cursor. */
   refresh: boolean;
@@ -20,7 +20,7 @@ export interface Deal {
 }
 
 /** The progress of dealing to the current seat. Unlike the hands, it ends with the app. */
-export interface Sitting {
+interface Sitting {
   seat: Seat;
   deal: Deal | null;
   failure: ApiErrorCode | null;
@@ -29,7 +29,7 @@ export interface Sitting {
   sinceRefresh: ReactionKind[];
 }
 
-export interface DeckState {
+interface DeckState {
   /** One for each of the latest contexts, the most recently dealt first. */
   hands: Hand[];
   sitting: Sitting | null;

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const REMEMBERED_HINTS = 100;
 
-export interface CalendarPrefs {
+interface CalendarPrefs {
   /** By the profile's country, so that the calendar follows someone who moves. */
   customs: Partial<Record<Country, Custom>>;
   dismissedHints: string[];
