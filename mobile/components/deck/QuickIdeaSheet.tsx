@@ -1,5 +1,4 @@
 import { relationships } from '@gift-discovery/domain/vocabulary';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
 import { FormError } from '@/components/ui/FormError';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDraftId } from '@/hooks/useDraftId';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useCreateEventMutation } from '@/store/api/eventsApi';
@@ -32,8 +32,7 @@ export function QuickIdeaSheet({ onClose }: { onClose: () => void }): ReactNode 
   const today = useToday();
   const [relationship, setRelationship] = useState<(typeof recipients)[number]>('friend');
   const [budget, setBudget] = useState(usualBudget);
-  // One id for every try, so that a lost answer makes no second event.
-  const [id] = useState(randomUUID);
+  const id = useDraftId();
   const [createEvent, { error, isLoading }] = useCreateEventMutation();
 
   async function submit(): Promise<void> {

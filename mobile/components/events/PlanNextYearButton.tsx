@@ -1,5 +1,5 @@
 import type { GiftEvent } from '@gift-discovery/domain/api/events';
-import { isPast, linkedPeople, planNextYear } from '@gift-discovery/domain/planning';
+import { linkedPeople, planNextYear } from '@gift-discovery/domain/planning';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +9,12 @@ import { useCustom } from '@/hooks/useCustom';
 import { useList } from '@/hooks/useList';
 import { useToday } from '@/hooks/useToday';
 
-/** Shows only once the event is past. */
 export function PlanNextYearButton({ event }: { event: GiftEvent }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const [custom] = useCustom();
   const { data: relations = [] } = useList('relations');
-  if (!isPast(event, today)) return null;
 
   function openEditor(): void {
     const prefill = planNextYear(event, linkedPeople(event.relationIds, relations), custom, today);

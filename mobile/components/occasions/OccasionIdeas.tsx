@@ -1,5 +1,5 @@
 import type { Product } from '@gift-discovery/domain/api/products';
-import type { Occasion } from '@gift-discovery/domain/occasions';
+import { occasionTraits, type Occasion } from '@gift-discovery/domain/occasions';
 import type { Relationship } from '@gift-discovery/domain/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -15,20 +15,25 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { errorText } from '@/locales/errorText';
-import { SAMPLE_SIZE, useOccasionIdeasQuery } from '@/store/api/occasionIdeasApi';
+import { useSampleProductsQuery } from '@/store/api/productsApi';
 import { radius, space } from '@/theme/metrics';
 
 /** The same for every state, so that the sheet's button does not move under the thumb. */
 const HEIGHT = 140;
+const SAMPLE_SIZE = 3;
 
 interface OccasionIdeasProps {
   occasion: Occasion;
   relationship?: Relationship;
 }
 
-export function OccasionIdeas(subject: OccasionIdeasProps): ReactNode {
+/** A glimpse of the deck that an event with the usual budget would open on. */
+export function OccasionIdeas({ occasion, relationship }: OccasionIdeasProps): ReactNode {
   const { t } = useTranslation();
-  const { data: ideas, error, refetch } = useOccasionIdeasQuery(subject);
+  const { usualEuros, suits } = occasionTraits[occasion];
+  const [min, max] = usualEuros.map((euros) => euros * 100);
+  const query = { occasion, relationship: relationship ?? suits[0], min, max, limit: SAMPLE_SIZE };
+  const { data: ideas, error, refetch } = useSampleProductsQuery(query);
 
   return (
     <Field label={t('occasions.plan.ideas')}>
