@@ -22,8 +22,11 @@ const hasNoNul = (text: string): boolean => !text.includes('\0');
 
 const plainText = z.string().trim().refine(hasNoNul, rule('nul_character'));
 
-export const nameSchema = plainText.min(1).max(limits.nameLength);
-export const titleSchema = plainText.min(1).max(limits.titleLength);
+/** Text of which nothing shows, such as a pasted zero-width space, counts as empty. */
+const label = plainText.overwrite((text) => (/^[\s\p{Cf}]+$/u.test(text) ? '' : text));
+
+export const nameSchema = label.min(1).max(limits.nameLength);
+export const titleSchema = label.min(1).max(limits.titleLength);
 /** An empty note is stored as null. */
 export const noteSchema = plainText
   .max(limits.noteLength)

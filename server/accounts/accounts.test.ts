@@ -97,7 +97,7 @@ describe('a token', () => {
 describe('the profile', () => {
   test('has a name of 1 to 40 characters, and an undisclosed gender by default', async () => {
     const user = await server.newUser(null);
-    for (const name of ['  ', 'n'.repeat(41), 'a\0b']) {
+    for (const name of ['  ', '\u200b', 'n'.repeat(41), 'a\0b']) {
       expect(await user.outcome('PUT', '/me', { ...profile, name })).toBe('invalid_input');
     }
     await user.ok('PUT', '/me', profile);
