@@ -4,6 +4,7 @@ import { suitsAge } from '../catalog/adults-only';
 import { productColumns, type ProductRow } from '../catalog/products';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { users } from '../db/schema/accounts';
 import { products } from '../db/schema/catalog';
 import { events, relations } from '../db/schema/events';
 import { invites, members } from '../db/schema/sharing';
@@ -108,13 +109,12 @@ export async function requireLink(db: Db, caller: Caller, token: string): Promis
 
 /** Like `requireLink`, and until the transaction ends nobody joins, leaves or revokes the link. */
 export async function holdLink(tx: Db, caller: Caller, token: string): Promise<LinkAccess> {
-  if (TOKEN_PATTERN.test(token)) {
-    await tx
-      .select({ token: invites.token })
-      .from(invites)
-      .where(eq(invites.token, token))
-      .for('no key update');
-  }
+  const { ownerId, eventId } = await requireLink(tx, caller, token);
+  // Owner, event, link: the order in which a deletion takes them, so that the two cannot deadlock.
+  await tx.execute(sql`select from ${users} where ${users.id} = ${ownerId} for key share`);
+  if (eventId)
+    await tx.execute(sql`select from ${events} where ${events.id} = ${eventId} for key share`);
+  await tx.execute(sql`select from ${invites} where ${invites.token} = ${token} for no key update`);
   return requireLink(tx, caller, token);
 }
 

@@ -19,6 +19,7 @@ export interface Caller {
   adult: boolean;
   dataEpoch: number;
   authenticatedAt: string;
+  lastUsedAt: string;
 }
 
 type Identify = (token: string) => Promise<Caller | undefined>;
@@ -44,13 +45,9 @@ export async function identifier({ db, now }: Context): Promise<Identify> {
 
   const findCaller = together(async (loginIds: readonly string[]) => {
     const rows = await findLogins.execute({ loginIds });
-    const instant = now();
-    const live = rows.filter(({ lastUsedAt }) => !hasLapsed(lastUsedAt, instant));
-    for (const login of live) await noteUse(db, login, instant);
-
-    const today = dayInParis(instant);
+    const today = dayInParis(now());
     const callers = new Map<string, Caller>();
-    for (const { country, birthDate, lastUsedAt: _, ...login } of live) {
+    for (const { country, birthDate, ...login } of rows) {
       callers.set(login.loginId, {
         ...login,
         hasProfile: birthDate !== null,
@@ -63,6 +60,10 @@ export async function identifier({ db, now }: Context): Promise<Identify> {
 
   return async (token) => {
     const loginId = await readLoginId(token);
-    return loginId ? findCaller(loginId) : undefined;
+    const caller = loginId ? await findCaller(loginId) : undefined;
+    if (!caller || hasLapsed(caller.lastUsedAt, now())) return undefined;
+    // Outside the shared statement, since this write can wait on a deletion, or fail.
+    await noteUse(db, caller, now());
+    return caller;
   };
 }
