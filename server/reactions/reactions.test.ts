@@ -39,6 +39,25 @@ describe('a reaction', () => {
     expect(await user.list('/reactions')).toEqual([answers[0]]);
   });
 
+  test('sent again without a time is the same reaction', async () => {
+    const first = await user.react(mug, 'like');
+    server.clock.advance(1000);
+    expect(await user.react(mug, 'like', { id: first.id })).toEqual(first);
+  });
+
+  test('is answered with what stands, whatever arrives together with it', async () => {
+    const other = await server.newUser();
+    const { id } = await user.react(mug, 'like', { at: '2026-05-01T10:00:00Z' });
+    const [outdated, , unknown, neighbour] = await Promise.all([
+      user.react(mug, 'pass', { id, at: '2026-05-01T09:00:00Z' }),
+      user.react(mug, 'like', { id, at: '2026-05-01T10:00:00Z' }),
+      user.outcome('PUT', '/reactions', { productId: 'teapot', kind: 'like' }),
+      other.react(mug, 'pass'),
+    ]);
+    expect([outdated.kind, unknown]).toEqual(['like', 'not_found']);
+    expect(await other.list('/reactions')).toEqual([neighbour]);
+  });
+
   test('from the device that acted later wins, whichever arrives first', async () => {
     const later = await user.react(mug, 'pass', { at: '2026-05-01T10:00:00Z' });
     expect(await user.react(mug, 'superlike', { at: '2026-05-01T11:00:00+02:00' })).toEqual(later);

@@ -30,30 +30,33 @@ const allowedSwipes = sql`
   where (select adult or not ${products.adultsOnly} from ${products} where ${products.id} = "productId")
     and ("eventId" is null or ${mayUseEvent(sql`"userId"`, sql`"eventId"`)})`;
 
-const identity = ({ id, userId, productId, eventId }: Omit<Reaction, 'kind' | 'at'>): string =>
-  `${id} ${userId} ${productId} ${eventId}`;
+const identity = ({ id, userId, productId, eventId, kind }: Reaction): string =>
+  `${id} ${userId} ${productId} ${eventId} ${kind}`;
 
 /** Every swipe comes here, so one statement checks the data epoch, product and event, and writes. */
 export function prepareUpsert(db: Db): Upsert {
-  const { id, userId, productId, eventId, createdAt } = reactions;
+  const { id, userId, productId, eventId, kind, at } = reactions;
+  // A retry that names no time must not make the reaction younger.
+  const isRetry = sql`(excluded.id, excluded.kind) = (${id}, ${kind})`;
   const statement = db
     .insert(reactions)
     .select(allowedSwipes)
     .onConflictDoUpdate({
       target: [userId, eventId, productId],
-      set: { id: sql`excluded.id`, kind: sql`excluded.kind`, at: sql`excluded.at` },
-      setWhere: sql`excluded.at >= ${reactions.at}`,
+      set: {
+        id: sql`excluded.id`,
+        kind: sql`excluded.kind`,
+        at: sql`case when ${isRetry} then ${at} else excluded.at end`,
+      },
+      setWhere: sql`excluded.at >= ${at}`,
     })
-    .returning({ id, userId, productId, eventId, createdAt })
+    .returning()
     .prepare('upsert_reactions');
 
   return async (swipes) => {
     const rows = swipes.map((swipe) => ({ ...swipe, productId: productNumber(swipe.productId) }));
     const written = await statement.execute({ swipes: JSON.stringify(rows) });
     const byIdentity = new Map(written.map((row) => [identity(row), row]));
-    return swipes.map((swipe) => {
-      const row = byIdentity.get(identity(swipe));
-      return row && { ...row, kind: swipe.kind, at: swipe.at };
-    });
+    return swipes.map((swipe) => byIdentity.get(identity(swipe)));
   };
 }
