@@ -7,13 +7,13 @@ import { requireOwnRelations, requireProduct } from '../access/access';
 import type { Caller } from '../access/caller';
 import { writeAs } from '../access/write-as';
 import { suitsAge } from '../catalog/adults-only';
-import { productColumns, toProduct } from '../catalog/products';
 import type { Viewer } from '../catalog/viewer';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { onlyRow } from '../db/only-row';
 import { products } from '../db/schema/catalog';
 import { favoritePeople, favorites } from '../db/schema/lists';
+import { type Outline, withProducts } from '../http/outlines';
 import { limitReached } from '../http/refusal';
 
 const relationIds = sql<string[]>`array(
@@ -24,21 +24,19 @@ const relationIds = sql<string[]>`array(
 )`;
 
 /** Newest first: all of them, or the one of a product. */
-export async function listFavorites(
+export function listFavorites(
   db: Db,
   caller: Caller,
-  viewer: Viewer,
   productId?: string,
-): Promise<Favorite[]> {
+): Promise<Outline<Favorite>[]> {
   const { note, savedPriceCents, createdAt } = favorites;
   const isWanted = productId === undefined ? undefined : eq(favorites.productId, productId);
-  const rows = await db
-    .select({ product: productColumns, note, relationIds, savedPriceCents, createdAt })
+  return db
+    .select({ productId: favorites.productId, note, relationIds, savedPriceCents, createdAt })
     .from(favorites)
     .innerJoin(products, eq(products.id, favorites.productId))
     .where(and(eq(favorites.userId, caller.id), isWanted, suitsAge(caller)))
     .orderBy(desc(createdAt), desc(favorites.productId));
-  return rows.map((row) => ({ ...row, product: toProduct(row.product, viewer) }));
 }
 
 async function tagPeople(tx: Db, caller: Caller, productId: string, ids: string[]): Promise<void> {
@@ -73,7 +71,7 @@ export function saveFavorite(
         set: { note: note === undefined ? sql`${favorites.note}` : note },
       });
     if (relationIds) await tagPeople(tx, caller, productId, relationIds);
-    return onlyRow(await listFavorites(tx, caller, viewer, productId));
+    return onlyRow(await withProducts(tx, viewer, await listFavorites(tx, caller, productId)));
   });
 }
 

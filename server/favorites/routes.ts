@@ -3,6 +3,7 @@ import { pageOf } from '@gift-discovery/domain/api/fields';
 
 import { viewerOf } from '../catalog/viewer';
 import { allowConditionalReads } from '../http/conditional';
+import { answerItems } from '../http/outlines';
 import { noContent, productParams, type Routes } from '../http/route-types';
 import { listFavorites, removeFavorite, saveFavorite } from './favorites';
 
@@ -18,9 +19,7 @@ export const favoriteRoutes: Routes = (app, context) => {
         response: { 200: pageOf(favoriteSchema) },
       },
     },
-    async (request) => ({
-      items: await listFavorites(db, request.caller, viewerOf(request, settings)),
-    }),
+    async ({ caller }, reply) => answerItems(context, reply, await listFavorites(db, caller)),
   );
 
   app.put(

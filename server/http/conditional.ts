@@ -1,15 +1,22 @@
 import { createHash } from 'node:crypto';
 
-import type { onSendHookHandler } from 'fastify';
+import type { FastifyReply, onSendHookHandler } from 'fastify';
 
 import type { App } from './route-types';
 
-/** The tag is a hash of the answer itself, so it cannot betray anything that the answer leaves out. */
-const tagAnswer: onSendHookHandler<string> = (request, reply, answer, done) => {
-  if (reply.statusCode !== 200) return done(null, answer);
-  const tag = `"${createHash('sha1').update(answer).digest('base64')}"`;
+/**
+ * Tags the reply with a hash of `content`, and tells whether the caller already holds that.
+ * Give it only what the caller may know: the tag then betrays nothing that the answer leaves out.
+ */
+export function tagReply(reply: FastifyReply, content: string): { isHeld: boolean } {
+  const tag = `"${createHash('sha1').update(content).digest('hex')}"`;
   reply.headers({ etag: `W/${tag}`, 'cache-control': 'private, no-cache' });
-  if (!request.headers['if-none-match']?.includes(tag)) return done(null, answer);
+  return { isHeld: reply.request.headers['if-none-match']?.includes(tag) ?? false };
+}
+
+const tagAnswer: onSendHookHandler<string> = (_request, reply, answer, done) => {
+  const needsTag = reply.statusCode === 200 && !reply.hasHeader('etag');
+  if (!needsTag || !tagReply(reply, answer).isHeld) return done(null, answer);
   reply.code(304);
   done(null, '');
 };

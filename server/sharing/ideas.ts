@@ -1,71 +1,101 @@
-import { and, count, desc, eq, inArray, min, sql } from 'drizzle-orm';
+import { and, count, desc, eq, min, sql, type SQL } from 'drizzle-orm';
 
 import type { Entry } from '@gift-discovery/domain/api/invites';
 
 import { isCurrentMember } from '../access/access';
 import type { Caller } from '../access/caller';
 import { suitsAge } from '../catalog/adults-only';
-import { productColumns, toProduct } from '../catalog/products';
-import type { Viewer } from '../catalog/viewer';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { products } from '../db/schema/catalog';
 import { reactions } from '../db/schema/lists';
 import { invites, members } from '../db/schema/sharing';
-import { isLiking } from './columns';
+import type { Outline } from '../http/outlines';
+import { isLiking, userName } from './columns';
 
-export type UnreservedEntry = Omit<Entry, 'reservation'>;
+export type UnreservedEntry = Outline<Omit<Entry, 'reservation'>>;
+type Idea = Pick<UnreservedEntry, 'productId' | 'top' | 'myLike'>;
 
-/** Everyone's Likes and Super Likes on an event: top ideas first, then the most liked. */
-export async function listIdeas(
-  db: Db,
-  caller: Caller,
-  viewer: Viewer,
-  { ownerId, eventId }: { ownerId: string; eventId: string },
-): Promise<UnreservedEntry[]> {
-  const friends = await db
-    .select({ id: members.userId })
-    .from(members)
-    .innerJoin(invites, eq(invites.token, members.inviteToken))
-    .where(and(eq(invites.eventId, eventId), isCurrentMember));
-  const group = [ownerId, ...friends.map(({ id }) => id)];
+interface Liker {
+  id: string;
+  name: string;
+  likes: Set<number>;
+}
 
+const isLikeOn = (eventId: string): SQL | undefined =>
+  and(eq(reactions.eventId, eventId), isLiking);
+
+function rankIdeas(db: Db, caller: Caller, eventId: string): Promise<Idea[]> {
   const isTop = sql`${reactions.kind} = 'superlike'`;
-  // Likes are pooled before products are joined, so that the wide rows are never sorted per like.
+  const isMine = eq(reactions.userId, caller.id);
   const pooled = db
     .select({
       productId: reactions.productId,
       top: sql<boolean>`bool_or(${isTop})`.as('top'),
       likes: count().as('likes'),
       firstLikedAt: min(reactions.createdAt).as('first_liked_at'),
-      likedBy: sql<
-        string[]
-      >`json_agg(${users.name} order by ${reactions.createdAt}, ${users.id})`.as('liked_by'),
-      groupLikes: sql<number>`(count(*) filter (where ${inArray(users.id, group)}))::int`.as(
-        'group_likes',
-      ),
       myLike: sql<Entry['myLike']>`(
-        json_agg(json_build_object('id', ${reactions.id}, 'top', ${isTop}))
-        filter (where ${users.id} = ${caller.id})
-      ) -> 0`.as('my_like'),
+        min(json_build_object('id', ${reactions.id}, 'top', ${isTop})::text) filter (where ${isMine})
+      )::json`.as('my_like'),
     })
     .from(reactions)
-    .innerJoin(users, eq(users.id, reactions.userId))
-    .where(and(eq(reactions.eventId, eventId), isLiking))
+    .where(isLikeOn(eventId))
     .groupBy(reactions.productId)
     .as('pooled');
-  const { top, likedBy, groupLikes, myLike } = pooled;
-  const rows = await db
-    .select({ product: productColumns, top, likedBy, groupLikes, myLike })
+  return db
+    .select({ productId: products.id, top: pooled.top, myLike: pooled.myLike })
     .from(pooled)
     .innerJoin(products, eq(products.id, pooled.productId))
     .where(suitsAge(caller))
-    .orderBy(desc(top), desc(pooled.likes), desc(pooled.firstLikedAt), products.id);
+    .orderBy(desc(pooled.top), desc(pooled.likes), desc(pooled.firstLikedAt), products.id);
+}
 
-  return rows.map(({ product, groupLikes, ...idea }) => ({
-    ...idea,
-    product: toProduct(product, viewer),
-    note: null,
-    likedByAll: friends.length > 0 && groupLikes === group.length,
-  }));
+/** In the order of their first like. Grouping by person spares sorting names for every product. */
+async function listLikers(db: Db, eventId: string): Promise<Liker[]> {
+  const byUser = db
+    .select({
+      userId: reactions.userId,
+      likes: sql<number[]>`to_json(array_agg(${reactions.productId}))`.as('likes'),
+      firstLikedAt: min(reactions.createdAt).as('first_liked_at'),
+    })
+    .from(reactions)
+    .where(isLikeOn(eventId))
+    .groupBy(reactions.userId)
+    .as('by_user');
+  const rows = await db
+    .select({ id: users.id, name: userName, likes: byUser.likes })
+    .from(byUser)
+    .innerJoin(users, eq(users.id, byUser.userId))
+    .orderBy(byUser.firstLikedAt, users.id);
+  return rows.map((row) => ({ ...row, likes: new Set(row.likes) }));
+}
+
+/** Everyone's Likes and Super Likes on an event: top ideas first, then the most liked. */
+export async function listIdeas(
+  db: Db,
+  caller: Caller,
+  { ownerId, eventId }: { ownerId: string; eventId: string },
+): Promise<UnreservedEntry[]> {
+  const [ideas, likers, friends] = await Promise.all([
+    rankIdeas(db, caller, eventId),
+    listLikers(db, eventId),
+    db
+      .select({ id: members.userId })
+      .from(members)
+      .innerJoin(invites, eq(invites.token, members.inviteToken))
+      .where(and(eq(invites.eventId, eventId), isCurrentMember)),
+  ]);
+  const group = new Set([ownerId, ...friends.map(({ id }) => id)]);
+
+  return ideas.map((idea) => {
+    const product = Number(idea.productId);
+    const fans = likers.filter(({ likes }) => likes.has(product));
+    const fansInGroup = fans.filter(({ id }) => group.has(id));
+    return {
+      ...idea,
+      note: null,
+      likedBy: fans.map(({ name }) => name),
+      likedByAll: friends.length > 0 && fansInGroup.length === group.size,
+    };
+  });
 }

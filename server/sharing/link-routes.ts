@@ -10,6 +10,7 @@ import {
 } from '@gift-discovery/domain/api/invites';
 
 import { viewerOf } from '../catalog/viewer';
+import { answerItems, answerOutline } from '../http/outlines';
 import { idParams, noContent, type Routes } from '../http/route-types';
 import { listLinks, removeMember, revokeOwnLink, shareList } from './links';
 import { joinLink, leaveLink, listMemberships } from './membership';
@@ -44,8 +45,14 @@ export const linkRoutes: Routes = (app, context) => {
   app.get(
     '/invites/:token',
     { schema: { summary: 'Read a shared list', params, response: { 200: sharedListSchema } } },
-    (request) =>
-      readSharedList(db, request.caller, viewerOf(request, settings), request.params.token),
+    async ({ caller, params }, reply) => {
+      const list = await readSharedList(db, caller, params.token);
+      return answerOutline(context, reply, list, async (fill) => ({
+        ...list,
+        items: await fill(list.items),
+        suggestions: await fill(list.suggestions),
+      }));
+    },
   );
 
   app.delete(
@@ -93,8 +100,7 @@ export const linkRoutes: Routes = (app, context) => {
         response: { 200: pageOf(entrySchema) },
       },
     },
-    async (request) => ({
-      items: await readOwnIdeas(db, request.caller, viewerOf(request, settings), request.params.id),
-    }),
+    async ({ caller, params }, reply) =>
+      answerItems(context, reply, await readOwnIdeas(db, caller, params.id)),
   );
 };

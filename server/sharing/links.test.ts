@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { limits } from '@gift-discovery/domain/limits';
 
+import { raiseRevision } from '../catalog/revision';
+import { products } from '../db/schema/catalog';
 import { members } from '../db/schema/sharing';
 import { readLedger } from '../privacy/ledger';
 import type { TestUser } from '../testing/client';
@@ -181,6 +184,29 @@ describe('a shared list', () => {
     expect(await minor.outcome('PUT', '/reservations', reservation)).toBe('not_found');
     server.clock.set('2027-03-02T12:00:00Z');
     expect(await sizes()).toEqual([1, 1, 1, 1]);
+  });
+
+  test('is sent anew after a reservation, a catalog change or in another language', async () => {
+    await owner.react(mug, 'superlike');
+    const token = await owner.share(null, ana, ben);
+    let etag = '';
+    const poll = async (language = 'en') => {
+      const asked = { 'if-none-match': etag, 'accept-language': language };
+      const { body, headers } = await ana.send('GET', `/invites/${token}`, undefined, asked);
+      etag = String(headers.etag);
+      return body.items?.[0];
+    };
+    await poll();
+    await ben.reserve(token, mug);
+    expect((await poll()).reservation.name).toBe('Ben');
+
+    const { db } = server.context;
+    const changes = { priceCents: 1500, translations: { nl: { title: 'Mok' } } };
+    await db.update(products).set(changes).where(eq(products.id, mug));
+    await raiseRevision(db);
+    expect((await poll()).product.priceCents).toBe(1500);
+    expect((await poll('nl')).product.title).toBe('Mok');
+    expect(await poll('nl')).toBeUndefined();
   });
 
   test('answers 304 until it changes, and never once access has ended', async () => {

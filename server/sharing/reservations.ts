@@ -29,7 +29,7 @@ import { reservations, suggestions } from '../db/schema/sharing';
 import { notFound, Refusal } from '../http/refusal';
 import { eventOutline, isListed, userName } from './columns';
 
-type Mark = <Item extends { product: { id: string } }>(
+type Mark = <Item extends { productId: string }>(
   item: Item,
 ) => Item & { reservation: Reservation | null };
 
@@ -53,7 +53,7 @@ export async function reservationMarker(db: Db, caller: Caller, list: List): Pro
         .where(onList(reservations, list))
     : [];
   const byProduct = new Map(rows.map((row) => [row.productId, row]));
-  return (item) => ({ ...item, reservation: byProduct.get(item.product.id) ?? null });
+  return (item) => ({ ...item, reservation: byProduct.get(item.productId) ?? null });
 }
 
 async function listToReserveOn(tx: Db, caller: Caller, input: ReservationInput): Promise<List> {

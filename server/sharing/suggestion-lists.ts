@@ -5,12 +5,11 @@ import type { Suggestion, SuggestionCount } from '@gift-discovery/domain/api/sug
 import type { Caller } from '../access/caller';
 import { type List, onList } from '../access/list';
 import { suitsAge } from '../catalog/adults-only';
-import { productColumns, toProduct } from '../catalog/products';
-import type { Viewer } from '../catalog/viewer';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { products } from '../db/schema/catalog';
 import { suggestions } from '../db/schema/sharing';
+import type { Outline } from '../http/outlines';
 import { userName } from './columns';
 
 /** On a join with `products`. Every read of suggestions uses it: for the owner, a surprise does not exist. */
@@ -19,23 +18,21 @@ export function visibleTo(caller: Caller): SQL | undefined {
 }
 
 /** Newest first: all of a list's, or those that meet a further condition. */
-export async function listSuggestions(
+export function listSuggestions(
   db: Db,
   caller: Caller,
-  viewer: Viewer,
   list: List,
   condition?: SQL,
-): Promise<Omit<Suggestion, 'reservation'>[]> {
-  const { id, note, surprise } = suggestions;
+): Promise<Outline<Omit<Suggestion, 'reservation'>>[]> {
+  const { id, productId, note, surprise } = suggestions;
   const mine = sql<boolean>`${suggestions.userId} = ${caller.id}`;
-  const rows = await db
-    .select({ id, product: productColumns, name: userName, note, surprise, mine })
+  return db
+    .select({ id, productId, name: userName, note, surprise, mine })
     .from(suggestions)
     .innerJoin(users, eq(users.id, suggestions.userId))
     .innerJoin(products, eq(products.id, suggestions.productId))
     .where(and(onList(suggestions, list), visibleTo(caller), condition))
     .orderBy(desc(suggestions.createdAt), suggestions.productId, suggestions.userId);
-  return rows.map((row) => ({ ...row, product: toProduct(row.product, viewer) }));
 }
 
 export function countSuggestions(db: Db, caller: Caller): Promise<SuggestionCount[]> {

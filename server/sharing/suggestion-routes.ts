@@ -6,6 +6,7 @@ import {
 } from '@gift-discovery/domain/api/suggestions';
 
 import { viewerOf } from '../catalog/viewer';
+import { answerItems } from '../http/outlines';
 import { idParams, listQuery, noContent, type Routes } from '../http/route-types';
 import { readOwnSuggestions } from './shared-list';
 import { countSuggestions } from './suggestion-lists';
@@ -35,11 +36,8 @@ export const suggestionRoutes: Routes = (app, context) => {
         response: { 200: pageOf(suggestionSchema) },
       },
     },
-    async (request) => {
-      const viewer = viewerOf(request, settings);
-      const eventId = request.query.eventId ?? null;
-      return { items: await readOwnSuggestions(db, request.caller, viewer, eventId) };
-    },
+    async ({ caller, query }, reply) =>
+      answerItems(context, reply, await readOwnSuggestions(db, caller, query.eventId ?? null)),
   );
 
   app.get(

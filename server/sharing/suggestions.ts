@@ -14,6 +14,7 @@ import { onlyRow } from '../db/only-row';
 import { products } from '../db/schema/catalog';
 import { reactions } from '../db/schema/lists';
 import { suggestions } from '../db/schema/sharing';
+import { withProducts } from '../http/outlines';
 import { limitReached, notFound, Refusal } from '../http/refusal';
 import { storeWish } from '../wishlist/wishes';
 import { isListed } from './columns';
@@ -77,7 +78,8 @@ export function suggest(
     }
     const id = await storeSuggestion(tx, caller, link, input, now().toISOString());
     const mark = await reservationMarker(tx, caller, link);
-    return mark(onlyRow(await listSuggestions(tx, caller, viewer, link, eq(suggestions.id, id))));
+    const stored = await listSuggestions(tx, caller, link, eq(suggestions.id, id));
+    return mark(onlyRow(await withProducts(tx, viewer, stored)));
   });
 }
 

@@ -3,6 +3,7 @@ import { wishInputSchema, wishSchema } from '@gift-discovery/domain/api/wishlist
 
 import { viewerOf } from '../catalog/viewer';
 import { allowConditionalReads } from '../http/conditional';
+import { answerItems } from '../http/outlines';
 import { noContent, productParams, type Routes } from '../http/route-types';
 import { addWish, listWishes, removeWish } from './wishes';
 
@@ -13,9 +14,7 @@ export const wishlistRoutes: Routes = (app, context) => {
   app.get(
     '/wishlist',
     { schema: { summary: 'List wishes, newest first', response: { 200: pageOf(wishSchema) } } },
-    async (request) => ({
-      items: await listWishes(db, request.caller, viewerOf(request, settings)),
-    }),
+    async ({ caller }, reply) => answerItems(context, reply, await listWishes(db, caller)),
   );
 
   app.put(

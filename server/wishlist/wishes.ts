@@ -7,33 +7,28 @@ import { requireProduct } from '../access/access';
 import type { Caller } from '../access/caller';
 import { writeAs } from '../access/write-as';
 import { suitsAge } from '../catalog/adults-only';
-import { productColumns, toProduct } from '../catalog/products';
+import { toProduct } from '../catalog/products';
 import type { Viewer } from '../catalog/viewer';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { onlyRow } from '../db/only-row';
 import { products } from '../db/schema/catalog';
 import { reactions, wishes } from '../db/schema/lists';
+import type { Outline } from '../http/outlines';
 import { limitReached } from '../http/refusal';
 
 type WishRow = typeof wishes.$inferSelect;
 type NewWish = Omit<WishRow, 'note'> & { note?: string | null };
 
 /** Newest first. */
-export async function listWishes(
-  db: Db,
-  caller: Caller,
-  viewer: Viewer,
-  ownerId = caller.id,
-): Promise<Wish[]> {
-  const { source, note, createdAt } = wishes;
-  const rows = await db
-    .select({ product: productColumns, source, note, createdAt })
+export function listWishes(db: Db, caller: Caller, ownerId = caller.id): Promise<Outline<Wish>[]> {
+  const { productId, source, note, createdAt } = wishes;
+  return db
+    .select({ productId, source, note, createdAt })
     .from(wishes)
     .innerJoin(products, eq(products.id, wishes.productId))
     .where(and(eq(wishes.userId, ownerId), suitsAge(caller)))
     .orderBy(desc(createdAt), desc(wishes.productId));
-  return rows.map((row) => ({ ...row, product: toProduct(row.product, viewer) }));
 }
 
 /** Within `writeAs`. A manual wish outranks a Super Like's, and a note left out is kept. */
