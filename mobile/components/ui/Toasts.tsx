@@ -12,7 +12,12 @@ import { ToastCard } from './ToastCard';
 
 const LIFETIME_MS = 5000;
 const COMPACT = 'compact';
-const fade = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
+const toaster = {
+  position: 'top-center',
+  animation: { enter: FadeIn.duration(150), exit: FadeOut.duration(150) },
+  // On iOS that overlay is modal: VoiceOver would reach nothing else for as long as a toast shows.
+  fullWindowOverlay: false,
+} as const;
 
 let shown = 0;
 
@@ -35,7 +40,7 @@ export function Toasts({ clearBackButton }: { clearBackButton: boolean }): React
   return (
     <TopLayer>
       <View style={styles.column}>
-        <Toaster position="top-center" offset={offset} animation={fade} />
+        <Toaster {...toaster} offset={offset} />
       </View>
     </TopLayer>
   );
@@ -45,13 +50,7 @@ export function Toasts({ clearBackButton }: { clearBackButton: boolean }): React
 export function CompactToasts({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   return (
     <View style={[styles.slot, style]}>
-      <Toaster
-        id={COMPACT}
-        animation={fade}
-        position="top-center"
-        fullWindowOverlay={false}
-        positionerStyle={styles.flush}
-      />
+      <Toaster {...toaster} id={COMPACT} positionerStyle={styles.flush} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 export { Fragment as TopLayer } from 'react';
 
@@ -49,6 +49,9 @@ export function Overlay({ onRequestClose, children }: OverlayProps): ReactNode {
   const [open, setOpen] = useContext(OpenOverlays);
   const id = useId();
   const onTop = open.at(-1) === id;
+
+  // A sheet rises only for its own fields: a keyboard left open by another would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     setOpen((ids) => [...ids, id]);
