@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createHttpClient } from 'axios';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v4 as uuid } from 'uuid';
 
 import { deviceLanguage } from '@/locales/i18n';
 
@@ -20,7 +21,8 @@ export function createDeviceServices(): Services {
     network: createNetwork(apiAddress),
     push: createLocalPushGateway(),
     pictures: createPictureCache(),
-    newId: randomUUID,
+    // Browsers keep randomUUID to https, and `npm run phone` serves invite links over plain http.
+    newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
     deviceLanguage,
   };
 }
