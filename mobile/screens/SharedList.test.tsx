@@ -4,7 +4,7 @@ import { visitShop } from '@/services/shop';
 import { aCard } from '@/testing/fakeDeck';
 import { refusal, unreachable } from '@/testing/fakeServices';
 import { renderApp } from '@/testing/render';
-import { anEntry, aSharedList, TOKEN } from '@/testing/sharing';
+import { anEntry, aSharedList, aSuggestion, TOKEN } from '@/testing/sharing';
 import { press, type } from '@/testing/user';
 
 jest.mock('@/services/shop', () => ({ visitShop: jest.fn(async () => undefined) }));
@@ -70,6 +70,18 @@ test('a friend with no favorites picks from ideas, which touches nothing of thei
   press('Send the suggestion');
   await screen.findByText('Suggestion sent');
   expect(services.writes().map(({ path }) => path)).toEqual(['/suggestions']);
+});
+
+test('a friend withdraws their own suggestion, and nobody else’s', async () => {
+  const annes = [aSuggestion(2, 'Anne'), aSuggestion(3, 'Anne')];
+  const mine = aSuggestion(2, 'Camille', { mine: true });
+  const services = await openList({ [READ]: aSharedList({ suggestions: [...annes, mine] }) });
+  expect(screen.queryByRole('button', { name: 'Withdraw my suggestion: Gift 3' })).toBeNull();
+
+  services.routes[READ] = aSharedList({ suggestions: annes });
+  press('Withdraw my suggestion: Gift 2');
+  await waitFor(() => expect(screen.getAllByText('Suggested by Anne')).toHaveLength(2));
+  expect(services.writes()).toMatchObject([{ method: 'DELETE', path: '/suggestions/Camille-2' }]);
 });
 
 test('tapping Buy marks nothing, and coming back asks', async () => {
