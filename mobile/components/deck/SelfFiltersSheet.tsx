@@ -1,10 +1,6 @@
-import { rule } from '@gift-discovery/domain/api/fields';
-import { budgetText } from '@gift-discovery/domain/money';
-import { occasions } from '@gift-discovery/domain/occasions';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 
 import { BudgetFields } from '@/components/ui/BudgetFields';
 import { SelectField } from '@/components/ui/SelectField';
@@ -12,20 +8,12 @@ import type { SelfContext } from '@/hooks/useDeckContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useOccasionOptions } from '@/hooks/useOccasionOptions';
 import { useZodForm } from '@/hooks/useZodForm';
-import { openFilters, selfFiltersApplied, type SelfFilters } from '@/store/deck/deckPrefsSlice';
+import { openFilters, selfFiltersApplied } from '@/store/deck/deckPrefsSlice';
 import { useAppDispatch } from '@/store/hooks';
-import { typedBudgetSchema } from '@/utils/typedBudget';
+import { asTyped, filtersFormSchema } from '@/utils/filtersForm';
 
 import { FiltersFrame, type FiltersProps } from './FiltersFrame';
 import { LockedFields } from './LockedFields';
-
-const formSchema = z
-  .object({
-    occasion: z.enum(occasions).nullable(),
-    minCents: typedBudgetSchema,
-    maxCents: typedBudgetSchema,
-  })
-  .refine(({ minCents, maxCents }) => minCents <= maxCents, rule('budget_order', ['maxCents']));
 
 export function SelfFiltersSheet(props: FiltersProps<SelfContext>): ReactNode {
   const { context, onClose, onQuickIdea } = props;
@@ -34,14 +22,9 @@ export function SelfFiltersSheet(props: FiltersProps<SelfContext>): ReactNode {
   const dispatch = useAppDispatch();
   const occasionOptions = useOccasionOptions();
 
-  const asTyped = ({ occasion, minCents, maxCents }: SelfFilters): z.input<typeof formSchema> => ({
-    occasion,
-    minCents: budgetText(minCents, language),
-    maxCents: budgetText(maxCents, language),
-  });
   const { control, handleSubmit, reset } = useZodForm(
-    formSchema,
-    asTyped({ occasion: context.occasion, ...context.budget }),
+    filtersFormSchema,
+    asTyped({ occasion: context.occasion, ...context.budget }, language),
   );
   const { dirtyFields } = useFormState({ control });
 
@@ -49,7 +32,7 @@ export function SelfFiltersSheet(props: FiltersProps<SelfContext>): ReactNode {
     <FiltersFrame
       dirty={dirtyFields.minCents || dirtyFields.maxCents}
       onClose={onClose}
-      onReset={() => reset(asTyped(openFilters))}
+      onReset={() => reset(asTyped(openFilters, language))}
       onApply={handleSubmit((filters) => {
         dispatch(selfFiltersApplied(filters));
         onClose();

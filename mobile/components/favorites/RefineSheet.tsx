@@ -1,5 +1,3 @@
-import { rule } from '@gift-discovery/domain/api/fields';
-import { budgetText } from '@gift-discovery/domain/money';
 import { occasions } from '@gift-discovery/domain/occasions';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -15,17 +13,10 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useZodForm } from '@/hooks/useZodForm';
+import { asTyped, filtersFormSchema } from '@/utils/filtersForm';
 import { favoriteOrders, noRefinements, type Refinements } from '@/utils/findFavorites';
-import { typedBudgetSchema } from '@/utils/typedBudget';
 
-const formSchema = z
-  .object({
-    order: z.enum(favoriteOrders),
-    occasion: z.enum(occasions).nullable(),
-    minCents: typedBudgetSchema,
-    maxCents: typedBudgetSchema,
-  })
-  .refine(({ minCents, maxCents }) => minCents <= maxCents, rule('budget_order', ['maxCents']));
+const formSchema = filtersFormSchema.safeExtend({ order: z.enum(favoriteOrders) });
 
 interface RefineSheetProps {
   refinements: Refinements;
@@ -36,11 +27,7 @@ interface RefineSheetProps {
 export function RefineSheet({ refinements, onApply, onClose }: RefineSheetProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const { control, handleSubmit } = useZodForm(formSchema, {
-    ...refinements,
-    minCents: budgetText(refinements.minCents, language),
-    maxCents: budgetText(refinements.maxCents, language),
-  });
+  const { control, handleSubmit } = useZodForm(formSchema, asTyped(refinements, language));
   const order = useController({ control, name: 'order' }).field;
 
   function apply(chosen: Refinements): void {
