@@ -13,3 +13,8 @@ export async function raiseRevision(db: Db): Promise<void> {
       set: { revision: sql`${catalogRevision.revision} + 1` },
     });
 }
+
+export async function readRevision(db: Db): Promise<number> {
+  const [row] = await db.select().from(catalogRevision);
+  return row?.revision ?? 0;
+}

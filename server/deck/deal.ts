@@ -35,7 +35,7 @@ export function dealer(db: Db, learner: Learner, rows: Rows): Deal {
   return async (caller, query, viewer) => {
     const cursor = cursorOf(query);
     const event = query.eventId ? await requireEventAccess(db, caller, query.eventId) : undefined;
-    const history = await readHistory(caller.id, event?.id);
+    const history = await readHistory({ userId: caller.id, eventId: event?.id });
     const filters = event
       ? filtersForEvent(caller, query, event, history.relationship)
       : filtersForMe(caller, query);

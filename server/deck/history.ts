@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { ReactionKind, Relationship } from '@gift-discovery/domain/vocabulary';
 
 import type { Db } from '../db/database';
-import { onlyRow } from '../db/only-row';
+import { together } from '../db/together';
 import { remembered, type Evidence } from './ranking/evidence';
 import { slotInSql, unpackSlots, type Slot } from './slots';
 
@@ -17,13 +17,16 @@ interface History {
   relationship: Relationship | null;
 }
 
-type ReadHistory = (userId: string, eventId: string | undefined) => Promise<History>;
+type ReadHistory = (asker: { userId: string; eventId: string | undefined }) => Promise<History>;
 
 const MOST_GROUP_LIKES = 500;
 
 // Hidden in subqueries, the values give Postgres no reason to plan each call anew.
-const user = sql`(select ${sql.placeholder('userId')}::uuid)`;
-const event = sql`(select ${sql.placeholder('eventId')}::uuid)`;
+const askers = sql`unnest(
+  (select ${sql.placeholder('userIds')}::uuid[]), (select ${sql.placeholder('eventIds')}::uuid[])
+) with ordinality as asker (asker_id, asked_event_id, turn)`;
+const user = sql`asker_id`;
+const event = sql`asked_event_id`;
 const slot = slotInSql(sql`product_id`);
 const most = (count: number): SQL => sql.raw(`limit ${count}`);
 
@@ -95,9 +98,23 @@ function historyOf(reactions: SQL, particulars: Particulars): Columns {
   };
 }
 
+function prepareRead(db: Db, name: string, columns: Columns): ReadHistory {
+  const statement = db
+    .select(columns)
+    .from(askers)
+    .orderBy(sql`turn`)
+    .prepare(name);
+  return together(async (batch) => {
+    const rows = await statement.execute({
+      userIds: batch.map(({ userId }) => userId),
+      eventIds: batch.map(({ eventId }) => eventId ?? null),
+    });
+    return rows.map(({ answered, rest }) => ({ ...rest, answered: unpackSlots(answered) }));
+  });
+}
+
 export function historyReader(db: Db): ReadHistory {
   const none = sql`'{}'::int[]`;
-  const oneRow = sql`(select) as one_row`;
   const ofMe = historyOf(forMe, {
     saved: savedForMe,
     likedEarlier: none,
@@ -110,12 +127,7 @@ export function historyReader(db: Db): ReadHistory {
     likedByGroup,
     relationship: firstRelationship,
   });
-  const readOfMe = db.select(ofMe).from(oneRow).prepare('history_for_me');
-  const readOfEvent = db.select(ofEvent).from(oneRow).prepare('history_for_event');
-
-  return async (userId, eventId) => {
-    const read = eventId ? readOfEvent : readOfMe;
-    const { answered, rest } = onlyRow(await read.execute({ userId, eventId }));
-    return { ...rest, answered: unpackSlots(answered) };
-  };
+  const readOfMe = prepareRead(db, 'history_for_me', ofMe);
+  const readOfEvent = prepareRead(db, 'history_for_event', ofEvent);
+  return (asker) => (asker.eventId ? readOfEvent : readOfMe)(asker);
 }

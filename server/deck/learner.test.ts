@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { TestUser } from '../testing/client';
 import { useTestServer } from '../testing/server';
 import { choosePage } from './choose';
-import { readRevision } from './index/load';
+import { readRevision } from '../catalog/revision';
 import { Learner } from './learner';
 import { noEvidence } from './ranking/evidence';
 import { productIdOf, slotOf } from './slots';

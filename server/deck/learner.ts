@@ -1,10 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { readRevision } from '../catalog/revision';
 import type { Context } from '../context';
 import { emptyCrowd } from './crowd/crowd';
 import { loadCrowd } from './crowd/load';
 import type { CatalogIndex } from './index/catalog-index';
-import { loadIndex, readRevision } from './index/load';
+import { loadIndex } from './index/load';
 import { createPace } from './pace';
 import type { Knowledge } from './ranking/taste';
 

@@ -10,7 +10,7 @@ import { notFound } from '../http/refusal';
 import type { Routes } from '../http/route-types';
 import { dealer } from './deal';
 import { passesFilters } from './index/filters';
-import { readRevision } from './index/load';
+import { readRevision } from '../catalog/revision';
 import { Learner } from './learner';
 import { rowReader } from './rows';
 import { openTo } from './scope';

@@ -9,7 +9,7 @@ import { type Viewer, viewerOf } from '../catalog/viewer';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { products } from '../db/schema/catalog';
-import { readRevision } from '../deck/index/load';
+import { readRevision } from '../catalog/revision';
 import { tagReply } from './conditional';
 
 // Products are nine tenths of a list, and open lists are polled. So a list is first read as an

@@ -1,7 +1,7 @@
 import { max, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { catalogRevision, products } from '../../db/schema/catalog';
+import { products } from '../../db/schema/catalog';
 import type { Pace } from '../pace';
 import { productIdOf, slotOf, type Slot } from '../slots';
 import { buildIndex, type CatalogIndex, type Indexable } from './catalog-index';
@@ -36,11 +36,6 @@ async function* readBatches(db: Db, size: number): AsyncGenerator<Indexable[]> {
     yield batch;
   }
   yield next;
-}
-
-export async function readRevision(db: Db): Promise<number> {
-  const [row] = await db.select().from(catalogRevision);
-  return row?.revision ?? 0;
 }
 
 export async function loadIndex(db: Db, pace: Pace): Promise<CatalogIndex> {
