@@ -2,12 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { FavoriteSheet } from '@/components/favorites/FavoriteSheet';
-import { KeepLink } from '@/screens/KeepLink';
 import { ProfileSetup } from '@/screens/ProfileSetup';
 import { Welcome } from '@/screens/Welcome';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasProfile, selectUser } from '@/store/slices/session';
 
+import { InviteRoute } from './InviteRoute';
 import { fetchLaterScreens, laterScreens } from './laterScreens';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -48,11 +48,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="GiftsToBuy" component={laterScreens.GiftsToBuy} />
         </Stack.Group>
       )}
-      <Stack.Screen
-        name="SharedList"
-        component={hasProfile ? laterScreens.SharedList : KeepLink}
-        layout={withFavoriteSheet}
-      />
+      <Stack.Screen name="SharedList" component={InviteRoute} layout={withFavoriteSheet} />
       <Stack.Screen
         name="Privacy"
         component={laterScreens.Privacy}

@@ -5,13 +5,14 @@ import { Providers } from '@/components/app/Providers';
 import { Navigation } from '@/navigation/Navigation';
 import { Root } from '@/navigation/Root';
 import { createStore } from '@/store/createStore';
-import { signedIn, userReceived } from '@/store/slices/session';
+import { loginExpired, signedIn, userReceived } from '@/store/slices/session';
 import { camille, fakeServices, refusal, unreachable } from '@/testing/fakeServices';
 import '@/testing/render';
 import { aSharedList, INVITE_URL, leasBirthday, TOKEN } from '@/testing/sharing';
 import { press } from '@/testing/user';
 
 const NOTICE = 'The person who shared it will see your first name.';
+const hugo = { ...camille, id: '00000000-0000-4000-8000-000000000060', name: 'Hugo' };
 const urlListeners = new Set<(event: { url: string }) => void>();
 let stopStore = () => {};
 
@@ -115,6 +116,28 @@ test('a link survives a login that turns out to have expired', async () => {
 
   Object.assign(routes, linkToJoin());
   await act(async () => store.dispatch(signedIn({ token: 'fresh', user: camille })));
+  await findHeading('Pieter’s wishlist');
+});
+
+test('a list that was open when a login expired does not open for another account', async () => {
+  const routes = { [`GET /invites/${TOKEN}`]: aSharedList() };
+  const { store, services } = await launch(INVITE_URL, { routes });
+  await findHeading('Pieter’s wishlist');
+  await act(async () => store.dispatch(loginExpired()));
+  await screen.findByLabelText('Email');
+
+  Object.assign(routes, linkToJoin());
+  await act(async () => store.dispatch(signedIn({ token: 'other', user: hugo })));
+  await screen.findByRole('tab', { name: 'Discover', selected: true });
+  expect(services.writes()).toEqual([]);
+});
+
+test('a link opened after a login expired opens for whoever signs in', async () => {
+  const { store } = await launch(null, { routes: linkToJoin() });
+  await act(async () => store.dispatch(loginExpired()));
+  await screen.findByLabelText('Email');
+  await openWhileRunning(INVITE_URL);
+  await act(async () => store.dispatch(signedIn({ token: 'other', user: hugo })));
   await findHeading('Pieter’s wishlist');
 });
 
