@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@/services/services';
 
 import type { QueuedChange } from '../queue/changes';
 import { queueReducer, withStoredQueue, type QueueState } from '../queue/queueSlice';
+import { sparingOtherTabs } from './otherTabs';
 import { flushSlice, neverOverwritingUnread, persisted } from './persistence';
 
 const KEY = 'queue';
@@ -44,7 +45,7 @@ export function createDurableQueue(
 
   const config: PersistConfig<QueueState> = {
     key: KEY,
-    storage: neverOverwritingUnread(storage),
+    storage: neverOverwritingUnread(sparingOtherTabs(storage)),
     transforms: [compact],
     stateReconciler: (stored: QueueState, _initial, state) => withStoredQueue(stored, state),
     writeFailHandler: onWriteFailure,
