@@ -14,7 +14,7 @@ import {
 /** `'all'`, `'me'`, or a relation's id. */
 export type Audience = string;
 
-export interface Criteria {
+interface Criteria {
   typed: string;
   audience: Audience;
   refinements: Refinements;
