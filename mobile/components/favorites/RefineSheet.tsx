@@ -1,6 +1,6 @@
 import { occasions } from '@gift-discovery/domain/occasions';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -28,6 +28,7 @@ export function RefineSheet({ refinements, onApply, onClose }: RefineSheetProps)
   const { t } = useTranslation();
   const { language } = useFormat();
   const { control, handleSubmit } = useZodForm(formSchema, asTyped(refinements, language));
+  const { dirtyFields } = useFormState({ control });
   const order = useController({ control, name: 'order' }).field;
 
   function apply(chosen: Refinements): void {
@@ -38,6 +39,7 @@ export function RefineSheet({ refinements, onApply, onClose }: RefineSheetProps)
   return (
     <Sheet
       open
+      dirty={dirtyFields.minCents || dirtyFields.maxCents}
       title={t('favorites.refine.title')}
       onClose={onClose}
       footer={
