@@ -56,3 +56,27 @@ test('the deck works over plain http, where a browser has no randomUUID', async 
   await swipe(page, 'right');
   await expect.poll(async () => (await me.api.get('/likes')).items).toHaveLength(1);
 });
+
+test('swipes made offline in two tabs are all sent after both have closed', async ({
+  page,
+  me,
+}) => {
+  const context = page.context();
+  await context.route('/reactions', (route) => route.abort());
+  const tabs = [await context.newPage(), await context.newPage()];
+  await tabs[0].goto('/app/');
+  await tabs[1].goto('/app/');
+  await swipe(tabs[0], 'right');
+  await swipe(tabs[1], 'left');
+  await swipe(tabs[1], 'up');
+  await Promise.all(tabs.map((tab) => tab.close()));
+
+  await context.unrouteAll();
+  const sent = new Set<string>();
+  page.on('request', (request) => {
+    if (request.method() === 'PUT') sent.add(request.postDataJSON().kind);
+  });
+  await page.goto('/app/');
+  await expect.poll(() => [...sent].sort()).toEqual(['like', 'pass', 'superlike']);
+  await expect.poll(async () => (await me.api.get('/wishlist')).items).toHaveLength(1);
+});
