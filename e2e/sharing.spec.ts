@@ -131,7 +131,7 @@ test('two people choose a gift together, and only one of them buys it', async ({
   expect(liked).toContain(product.title);
   await button(page, `Like ${product.title}`).click();
   await hugo.goto(url);
-  await expect(hugo.getByText('Liked by Hugo and Camille')).toBeVisible();
+  await expect(hugo.getByRole('img', { name: 'Liked by you and Camille' })).toBeVisible();
   await expect(hugo.getByText('Everyone likes it')).toBeVisible();
 
   await button(hugo, `I’m getting this: ${product.title}`).click();

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Deck } from '@/components/deck/Deck';
 import { DeckSheets, type DeckSheet } from '@/components/deck/DeckSheets';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useDeckContext } from '@/hooks/useDeckContext';
+import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme/metrics';
 
 /** Below this height, counted in lines of the user's text size, the screen has to scroll. */
@@ -19,7 +20,7 @@ const shortestUnscrolled = 540;
 
 export function Discover(): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindow();
   const context = useDeckContext();
   const [sheet, setSheet] = useState<DeckSheet>(null);
   const filtered = context.kind === 'self' || context.kind === 'event';

@@ -17,7 +17,7 @@ async function openEvent(routes = {}) {
       ...routes,
     },
   });
-  await screen.findByText('Liked by Hugo');
+  await screen.findByLabelText('Liked by Hugo');
   return services;
 }
 
@@ -34,10 +34,10 @@ test('an idea is liked and unliked from the list, and no wishlist changes', asyn
   expect(screen.getByText('Top idea')).toBeOnTheScreen();
 
   press('Like Gift 1');
-  await screen.findByText('Liked by Hugo and Camille');
+  await screen.findByLabelText('Liked by you and Hugo');
   await waitFor(() => expect(services.writes()).toHaveLength(1));
   press('Like Gift 1');
-  await screen.findByText('Liked by Hugo');
+  await screen.findByLabelText('Liked by Hugo');
   await waitFor(() =>
     expect(services.writes()).toMatchObject([
       { path: '/reactions', body: { eventId, productId: 'gift-1', kind: 'like' } },

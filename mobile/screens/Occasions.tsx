@@ -7,7 +7,7 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CalendarTile, TILE_MARGIN } from '@/components/occasions/CalendarTile';
 import { CustomSwitch } from '@/components/occasions/CustomSwitch';
@@ -20,15 +20,16 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGiftCalendar } from '@/hooks/useGiftCalendar';
 import { useToday } from '@/hooks/useToday';
+import { useWindow } from '@/hooks/useWindow';
 import type { StackProps } from '@/navigation/routes';
 import { space } from '@/theme/metrics';
 
 /** In points of normal-sized text. */
-const WIDTH_FOR_TWO_COLUMNS = 300;
+const WIDTH_FOR_TWO_COLUMNS = 350;
 
 export function Occasions({ navigation }: StackProps<'Occasions'>): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const today = useToday();
   const entries = useGiftCalendar();
   const [month, setMonth] = useState<Month | null>(null);

@@ -1,6 +1,6 @@
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { DeckSkeleton } from '@/components/skeletons/DeckSkeleton';
@@ -8,6 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { useArrowKeys } from '@/hooks/useArrowKeys';
 import { useDealer } from '@/hooks/useDealer';
 import { useDeckReaction } from '@/hooks/useDeckReaction';
+import { useWindow } from '@/hooks/useWindow';
 import { seatTaken } from '@/store/deck/deckSlice';
 import type { Seat } from '@/store/deck/hand';
 import { selectDeckStatus, selectHand, topCardOf } from '@/store/deck/selectors';
@@ -29,7 +30,7 @@ const shortestCard = 180;
 /** The cards and their buttons, or what stands in for the cards. */
 export function Deck({ seat, whenEmpty }: DeckProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const status = useAppSelector((state) => selectDeckStatus(state, seat));
   const top = useAppSelector((state) => topCardOf(selectHand(state, seat)));
   const aim = useSharedValue<ReactionKind | null>(null);

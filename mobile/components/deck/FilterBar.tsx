@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { CompactToasts } from '@/components/ui/Toasts';
 import type { EventContext, SelfContext } from '@/hooks/useDeckContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useWindow } from '@/hooks/useWindow';
 import { onToast } from '@/services/toast';
 import { size, space } from '@/theme/metrics';
 
@@ -23,7 +24,7 @@ const toastGoneAfterMs = 5400;
 export function FilterBar({ context, onOpenFilters }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const sharing = useCompactToastShown();
 
   const { occasion, relationship } = context;

@@ -1,10 +1,11 @@
 import type { Favorite } from '@gift-discovery/domain/api/favorites';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PartnerNote } from '@/components/products/PartnerNote';
 import type { Selection } from '@/hooks/useSelection';
+import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme/metrics';
 
 import { FavoriteTile } from './FavoriteTile';
@@ -36,7 +37,7 @@ export function FavoritesGrid({
   onRefresh,
 }: FavoritesGridProps): ReactNode {
   const list = useRef<FlashListRef<Favorite>>(null);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const columns = width / fontScale < NARROWEST_FOR_TWO_COLUMNS ? 1 : 2;
 
   const [reach, setReach] = useState({ question, tiles: FIRST_TILES });

@@ -17,7 +17,8 @@ export function SaveButton({ product, context }: SaveButtonProps): ReactNode {
   return (
     <IconButton
       icon={saved ? 'bookmark' : 'bookmark-outline'}
-      variant={saved ? 'soft' : 'neutral'}
+      variant="ghost"
+      color={saved ? 'brand' : undefined}
       label={t(saved ? 'favorites.save.edit' : 'favorites.save.product', { title: product.title })}
       onPress={save}
     />

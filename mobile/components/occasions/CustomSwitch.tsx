@@ -3,7 +3,6 @@ import { occasions } from '@gift-discovery/domain/occasions';
 import { type Custom, customs } from '@gift-discovery/domain/vocabulary';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useCustom } from '@/hooks/useCustom';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useWindow } from '@/hooks/useWindow';
 import { customName } from '@/utils/eventWording';
 
 /** On a narrower screen, or with larger text, the name would push the title aside. */
@@ -26,7 +26,7 @@ export function CustomSwitch(): ReactNode {
   const today = useToday();
   const [current, choose] = useCustom();
   const [isOpen, setOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const name = customName(t, current);
   const label = t('occasions.custom.current', { custom: name });
   const open = (): void => setOpen(true);

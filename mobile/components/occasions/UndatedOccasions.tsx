@@ -2,11 +2,12 @@ import { undatedOccasions } from '@gift-discovery/domain/calendar';
 import type { Occasion } from '@gift-discovery/domain/occasions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useWindow } from '@/hooks/useWindow';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 
@@ -23,7 +24,7 @@ export function UndatedOccasions({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   return (
     <View style={styles.section}>
       <SectionHeader title={t('occasions.anyTime')} />

@@ -6,10 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useWindow } from '@/hooks/useWindow';
 import { size, space } from '@/theme/metrics';
 
 import { Price } from './Price';
 import { ProductPicture } from './ProductPicture';
+
+/** With large text, long words need the whole width, so the picture goes above them. */
+const NARROWEST_SIDE_BY_SIDE = 260;
 
 interface ProductRowProps {
   product: Product;
@@ -32,32 +36,38 @@ export function ProductRow({
 }: ProductRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width, fontScale } = useWindow();
+  const stacked = width / fontScale < NARROWEST_SIDE_BY_SIDE;
   const picture = (
     <ProductPicture product={product} size={pictureSize} faded={faded || unavailable} />
   );
   const words = (
     <>
-      <View style={styles.headline}>
-        <Text weight="bold" style={styles.title}>
-          {product.title}
-        </Text>
-        {!unavailable && <Price cents={product.priceCents} />}
-      </View>
-      <Text variant="caption" color="faint" weight={unavailable ? 'bold' : undefined}>
-        {unavailable
-          ? t('common.unavailable')
-          : [product.brand, product.retailerName].filter(Boolean).join(' · ')}
+      <Text weight="bold" style={styles.title}>
+        {product.title}
       </Text>
+      {unavailable ? (
+        <Text variant="caption" weight="bold" color="faint">
+          {t('common.unavailable')}
+        </Text>
+      ) : (
+        <View style={styles.facts}>
+          <Text variant="caption" color="faint" numberOfLines={1} style={styles.origin}>
+            {[product.brand, product.retailerName].filter(Boolean).join(' · ')}
+          </Text>
+          <Price cents={product.priceCents} />
+        </View>
+      )}
     </>
   );
   const status = unavailable ? t('common.unavailable') : format.price(product.priceCents);
 
   return (
-    <View style={styles.row}>
+    <View style={stacked ? styles.stack : styles.row}>
       <View onStartShouldSetResponder={() => onPress !== undefined} onResponderRelease={onPress}>
         {picture}
       </View>
-      <View style={styles.body}>
+      <View style={[styles.body, !stacked && styles.beside]}>
         {onPress ? (
           <Tappable label={`${product.title}, ${status}`} onPress={onPress} style={styles.words}>
             {words}
@@ -75,8 +85,11 @@ export function ProductRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  body: { flex: 1, gap: space.sm },
-  words: { minHeight: size.target, gap: space.xxs },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, lineHeight: 20 },
+  stack: { gap: space.sm },
+  body: { gap: space.xs },
+  beside: { flex: 1 },
+  words: { minHeight: size.target },
+  title: { lineHeight: 20 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  origin: { flex: 1 },
 });

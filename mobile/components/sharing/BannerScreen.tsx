@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
+import { useWindow } from '@/hooks/useWindow';
 import { themedStyles } from '@/theme/useTheme';
 
 import { RowList, type RowListProps } from './RowList';
@@ -17,7 +18,7 @@ interface BannerScreenProps extends Omit<RowListProps, 'header'> {
 /** On a small phone or with large text the banner scrolls away, or it would leave the list no room. */
 export function BannerScreen({ banner, footer, ...list }: BannerScreenProps): ReactNode {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindow();
   const { top } = useSafeAreaInsets();
   const pinned = height / fontScale >= HEIGHT_TO_PIN_BANNER;
   const behindStatusBar = <View style={[styles.statusBar, { height: top }]} />;

@@ -20,6 +20,7 @@ export function FriendWishCard({ wish, place, giving }: FriendWishCardProps): Re
     <GiftCard
       product={product}
       reservation={reservation}
+      fewActions={!reservation?.mine}
       actions={!taken && <GivingButtons gift={{ product, reservation, place }} giving={giving} />}
     >
       {note ? <Quote note={note} /> : null}

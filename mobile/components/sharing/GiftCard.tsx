@@ -7,43 +7,60 @@ import { StyleSheet, View } from 'react-native';
 import { ProductRow } from '@/components/products/ProductRow';
 import { Card } from '@/components/ui/Card';
 import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme/metrics';
 
 import { ReservationBadge } from './ReservationBadge';
+
+const WIDTH_FOR_BUTTONS_BESIDE = 375;
 
 interface GiftCardProps {
   product: Product;
   reservation?: Reservation | null;
   /** Notes and badges, under the title. */
   children?: ReactNode;
-  /** Takes the card's whole width, above the buttons. */
-  summary?: ReactNode;
   actions?: ReactNode;
+  /** The buttons are few enough to stand beside the picture, on a phone of the usual width. */
+  fewActions?: boolean;
 }
 
 export function GiftCard({
   product,
   reservation,
   children,
-  summary,
   actions,
+  fewActions,
 }: GiftCardProps): ReactNode {
   const navigation = useNavigation();
   const isAvailable = useIsAvailable();
+  const { width, fontScale } = useWindow();
+  const beside = fewActions && width / fontScale >= WIDTH_FOR_BUTTONS_BESIDE;
+  const taken = reservation?.mine === false;
+  const buttons = (actions || taken) && (
+    <View style={styles.actions}>
+      {actions}
+      {taken && <ReservationBadge reservation={reservation} />}
+    </View>
+  );
+
   return (
     <Card style={styles.card}>
       <ProductRow
         product={product}
-        pictureSize={72}
+        pictureSize={beside ? 88 : 72}
         unavailable={!isAvailable(product)}
-        faded={reservation?.mine === false}
+        faded={taken}
         onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
       >
         {children}
-        {reservation && <ReservationBadge reservation={reservation} />}
+        {reservation?.mine && (
+          <View style={giftStyles.badges}>
+            <ReservationBadge reservation={reservation} />
+          </View>
+        )}
+        {beside && buttons}
       </ProductRow>
-      {summary}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {!beside && buttons}
     </Card>
   );
 }
@@ -51,10 +68,17 @@ export function GiftCard({
 export const giftStyles = StyleSheet.create({
   /** Buttons share a line while they fit, and fill it. */
   action: { flexGrow: 1, maxWidth: '100%' },
+  icons: { flexDirection: 'row' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
 });
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  card: { gap: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
 });

@@ -26,6 +26,7 @@ export function GivingButtons({ gift, giving }: GivingButtonsProps): ReactNode {
       {!reservation?.bought && (
         <BuyButton
           product={product}
+          icon={undefined}
           variant={reservation ? 'soft' : 'neutral'}
           onReturn={place ? () => giving.askAbout(gift) : undefined}
           style={giftStyles.action}

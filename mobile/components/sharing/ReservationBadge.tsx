@@ -1,7 +1,6 @@
 import type { Reservation } from '@gift-discovery/domain/api/reservations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 
@@ -13,9 +12,6 @@ export function ReservationBadge({ reservation }: { reservation: Reservation }):
       tone="green"
       icon={bought ? 'bag-check' : 'checkmark-circle'}
       label={t(`sharing.giving.${mine ? 'mine' : 'theirs'}${bought ? 'Bought' : ''}`, { name })}
-      style={styles.badge}
     />
   );
 }
-
-const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start' } });

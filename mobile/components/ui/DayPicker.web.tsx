@@ -1,12 +1,19 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useFormat } from '@/hooks/useFormat';
+import { radius, space } from '@/theme/metrics';
 import { fonts } from '@/theme/type';
 import { useTheme } from '@/theme/useTheme';
 
 import type { DayPickerProps } from './DayPicker';
-import { InputBox } from './InputBox';
+import { PickerBox } from './PickerBox';
 
-/** The browser's own date field, whose value is already a calendar day. */
+/**
+ * The browser's own date field, whose value is already a calendar day. It writes dates in the
+ * browser's language and not the app's, so it shows only while it has the focus.
+ */
 export function DayPicker({
   label,
   value,
@@ -15,10 +22,19 @@ export function DayPicker({
   max = '2999-12-31',
   invalid,
 }: DayPickerProps): ReactNode {
-  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { colors, dark } = useTheme();
+  const format = useFormat();
   const [focused, setFocused] = useState(false);
   return (
-    <InputBox focused={focused} invalid={invalid}>
+    <View>
+      <PickerBox
+        icon="calendar-outline"
+        choice={value ? format.day(value, 'long') : undefined}
+        placeholder={t('common.chooseDate')}
+        focused={focused}
+        invalid={invalid}
+      />
       <input
         type="date"
         aria-label={label}
@@ -30,17 +46,21 @@ export function DayPicker({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{
-          flex: 1,
-          minWidth: 0,
-          alignSelf: 'stretch',
-          padding: 0,
+          position: 'absolute',
+          inset: 1,
+          width: 'calc(100% - 2px)',
+          boxSizing: 'border-box',
+          padding: `0 ${space.lg}px`,
           border: 0,
+          borderRadius: radius.input,
           outline: 0,
-          background: 'none',
-          font: `16px ${fonts.regular}`,
-          color: value ? colors.text : colors.faint,
+          opacity: focused ? 1 : 0,
+          background: colors.well,
+          colorScheme: dark ? 'dark' : 'light',
+          font: `1rem ${fonts.regular}`,
+          color: colors.text,
         }}
       />
-    </InputBox>
+    </View>
   );
 }

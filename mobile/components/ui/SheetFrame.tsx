@@ -31,6 +31,9 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   return props.open && focused ? <OpenSheet {...props} /> : null;
 }
 
+/** A browser focuses the first thing that it can, which could be a button that deletes. */
+const takesFirstFocus = Platform.select({ web: { tabIndex: -1 } });
+
 const glide = { duration: 240 };
 
 function OpenSheet({
@@ -85,6 +88,7 @@ function OpenSheet({
                     variant="title"
                     role="heading"
                     aria-level={2}
+                    {...takesFirstFocus}
                     maxFontSizeMultiplier={1.5}
                     style={styles.title}
                   >

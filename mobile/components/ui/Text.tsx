@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/palettes';
+import { scaleText } from '@/theme/scaleText';
 import { fonts, textVariants, type TextVariant } from '@/theme/type';
 import { useTheme } from '@/theme/useTheme';
 
@@ -28,13 +29,16 @@ export function Text({
   return (
     <NativeText
       {...rest}
-      style={[
-        textVariants[variant],
-        { color: colors[color ?? ink] },
-        weight && { fontFamily: fonts[weight] },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={scaleText(
+        [
+          textVariants[variant],
+          { color: colors[color ?? ink] },
+          weight && { fontFamily: fonts[weight] },
+          center && { textAlign: 'center' },
+          style,
+        ],
+        rest,
+      )}
     />
   );
 }

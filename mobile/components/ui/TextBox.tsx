@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import type { StyleProp, TextInput, TextInputProps, ViewStyle } from 'react-native';
 
 import { size, space } from '@/theme/metrics';
+import { scaleText } from '@/theme/scaleText';
 import { fonts } from '@/theme/type';
 import { themedStyles, useTheme } from '@/theme/useTheme';
 
@@ -46,7 +47,7 @@ export function TextBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.paragraph]}
+        style={scaleText([styles.input, input.multiline && styles.paragraph])}
       />
       {trailing}
     </InputBox>

@@ -1,6 +1,7 @@
 import type { Wish } from '@gift-discovery/domain/api/wishlist';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SaveButton } from '@/components/favorites/SaveButton';
 import { BuyButton } from '@/components/products/BuyButton';
@@ -33,20 +34,25 @@ export function WishCard({ wish, onEditNote }: WishCardProps): ReactNode {
   return (
     <GiftCard
       product={product}
+      fewActions
       actions={
         <>
-          <BuyButton product={product} style={giftStyles.action} />
-          <IconButton
-            icon="create-outline"
-            label={t(note ? 'wishlist.note.edit' : 'wishlist.note.add', { title })}
-            onPress={() => onEditNote(wish)}
-          />
-          <SaveButton product={product} />
-          <IconButton
-            icon="trash-outline"
-            label={t('wishlist.remove', { title })}
-            onPress={remove}
-          />
+          <BuyButton product={product} icon={undefined} style={giftStyles.action} />
+          <View style={giftStyles.icons}>
+            <IconButton
+              icon="create-outline"
+              variant="ghost"
+              label={t(note ? 'wishlist.note.edit' : 'wishlist.note.add', { title })}
+              onPress={() => onEditNote(wish)}
+            />
+            <SaveButton product={product} />
+            <IconButton
+              icon="trash-outline"
+              variant="ghost"
+              label={t('wishlist.remove', { title })}
+              onPress={remove}
+            />
+          </View>
         </>
       }
     >

@@ -1,5 +1,5 @@
 export const sharing = {
-  names: { pair: '{{first}} and {{last}}', others: '{{count}} others' },
+  names: { pair: '{{first}} and {{last}}', others: '{{count}} others', you: 'you' },
   about: '{{action}}: {{title}}',
   quote: '“{{note}}”',
   said: '{{name}}:',

@@ -37,7 +37,7 @@ export const deck: typeof english = {
     atRetailer: 'Paiement et livraison sur son site',
   },
   empty: {
-    title: 'Plus d’idées pour ces filtres',
+    title: 'Plus aucune idée pour ces filtres',
     hint: 'Modifiez les filtres, ou redonnez leur chance aux cadeaux passés.',
     widen: 'Élargir le budget',
     showPassed: 'Revoir les cartes passées',

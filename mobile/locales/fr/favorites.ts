@@ -43,7 +43,7 @@ export const favorites: typeof english = {
     open: 'Idées proches',
     openFor: 'Idées proches de {{title}}',
     subtitle: 'À la place de « {{title}} »',
-    none: 'Rien de proche pour l’instant',
+    none: 'Rien de semblable pour l’instant',
     noneHint: 'D’autres idées vous attendent dans Découvrir.',
   },
   sheet: {

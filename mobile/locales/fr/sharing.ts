@@ -1,7 +1,7 @@
 import type { sharing as english } from '../en/sharing';
 
 export const sharing: typeof english = {
-  names: { pair: '{{first}} et {{last}}', others: '{{count}} autres' },
+  names: { pair: '{{first}} et {{last}}', others: '{{count}} autres', you: 'vous' },
   about: '{{action}} : {{title}}',
   quote: '« {{note}} »',
   said: '{{name}} :',
@@ -64,7 +64,7 @@ export const sharing: typeof english = {
   ideas: {
     title: 'Idées',
     edit: 'Modifier l’événement',
-    likedBy: 'Plaît à {{names}}',
+    likedBy: 'Aimé par {{names}}',
     everyone: 'Tout le monde aime',
     top: 'Idée phare',
     like: 'J’aime : {{title}}',

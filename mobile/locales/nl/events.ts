@@ -13,8 +13,8 @@ export const events: typeof english = {
   organizedBy: 'georganiseerd door {{name}}',
   people_one: '{{count}} persoon',
   people_other: '{{count}} personen',
-  suggestions_one: '{{count}} suggestie',
-  suggestions_other: '{{count}} suggesties',
+  suggestions_one: '{{count}} tip',
+  suggestions_other: '{{count}} tips',
   countdown: {
     today: 'vandaag',
     ahead_one: 'morgen',
@@ -40,7 +40,7 @@ export const events: typeof english = {
     delete: 'Feest verwijderen',
     deleteTitle: '‘{{title}}’ verwijderen?',
     deleteMessage:
-      'De ideeën, suggesties en reservaties verdwijnen mee, en de uitnodigingslink werkt niet meer.',
+      'De ideeën, tips en reservaties verdwijnen mee, en de uitnodigingslink werkt niet meer.',
     gone: 'Dit feest bestaat niet meer',
   },
   relations: {

@@ -44,7 +44,7 @@ export const favorites: typeof english = {
     openFor: 'Alternatief voor {{title}}',
     subtitle: 'Ideeën die lijken op {{title}}',
     none: 'Voorlopig niets gelijkaardigs',
-    noneHint: 'In Ontdekken vind je meer ideeën.',
+    noneHint: 'Bij Ontdek vind je meer ideeën.',
   },
   sheet: {
     title: 'Favoriet',
@@ -82,7 +82,7 @@ export const favorites: typeof english = {
   empty: {
     title: 'Nog geen favorieten',
     message:
-      'Tik op Bewaren bij een cadeau dat je mooi vindt. Het wacht hier tot je het nodig hebt.',
+      'Tik op Bewaar bij een cadeau dat je mooi vindt. Het wacht hier tot je het nodig hebt.',
     action: 'Ideeën ontdekken',
   },
   noMatch: {

@@ -37,7 +37,7 @@ export const settings: typeof english = {
       action: 'Mijn gegevens verwijderen',
       title: 'Je gegevens verwijderen?',
       message:
-        'Je reacties, verlanglijst, favorieten, personen, feesten en links worden gewist, samen met wat je aan andermans lijsten toevoegde. Je account en profiel blijven. Dit kun je niet ongedaan maken.',
+        'Je reacties, verlanglijst, favorieten, mensen, feesten en links worden gewist, samen met wat je aan andermans lijsten toevoegde. Je account en profiel blijven. Dit kun je niet ongedaan maken.',
       done: 'Je gegevens zijn verwijderd',
     },
     account: {
@@ -52,7 +52,7 @@ export const settings: typeof english = {
     title: 'Privacy',
     stored: {
       title: 'Wat we bewaren',
-      text: 'Je e-mailadres, voornaam, land, gender en geboortedatum; je reacties, verlanglijst, favorieten, personen en feesten; en je links, suggesties en reservaties. Dit toestel bewaart je voorkeuren, en een kopie van je lijsten voor als je offline bent.',
+      text: 'Je e-mailadres, voornaam, land, gender en geboortedatum; je reacties, verlanglijst, favorieten, mensen en feesten; en je links, tips en reservaties. Dit toestel bewaart je voorkeuren, en een kopie van je lijsten voor als je offline bent.',
     },
     ideas: {
       title: 'Hoe we ideeën kiezen',

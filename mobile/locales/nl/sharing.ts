@@ -1,7 +1,7 @@
 import type { sharing as english } from '../en/sharing';
 
 export const sharing: typeof english = {
-  names: { pair: '{{first}} en {{last}}', others: '{{count}} anderen' },
+  names: { pair: '{{first}} en {{last}}', others: '{{count}} anderen', you: 'jou' },
   about: '{{action}}: {{title}}',
   quote: '‘{{note}}’',
   said: '{{name}}:',
@@ -21,7 +21,7 @@ export const sharing: typeof english = {
     failed: 'Dat lukte niet. Selecteer de link en kopieer hem zelf.',
     share: 'Link delen',
     qr: 'QR-code van de link',
-    qrTitle: 'Zit je samen?',
+    qrTitle: 'Zitten jullie samen?',
     qrHint: 'Laat deze code scannen met de camera.',
     members: 'Wie doet mee',
     memberCount_one: '{{count}} persoon',
