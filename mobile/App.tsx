@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { Providers } from '@/components/app/Providers';
-import { useIsReady } from '@/hooks/useIsReady';
+import { useIsReady } from '@/hooks/app/useIsReady';
 import { Navigation } from '@/navigation/Navigation';
 import { Root } from '@/navigation/Root';
 import { createDeviceServices } from '@/services/deviceServices';

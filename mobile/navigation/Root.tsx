@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ReauthSheet } from '@/components/account/ReauthSheet';
-import { useCrashReporting } from '@/hooks/useCrashReporting';
-import { useReminderSchedule } from '@/hooks/useReminderSchedule';
-import { useSyncNotices } from '@/hooks/useSyncNotices';
+import { useCrashReporting } from '@/hooks/app/useCrashReporting';
+import { useReminderSchedule } from '@/hooks/events/useReminderSchedule';
+import { useSyncNotices } from '@/hooks/app/useSyncNotices';
 
 import { RootStack } from './RootStack';
 

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { usePendingLink } from '@/hooks/usePendingLink';
-import { useReminderLanding } from '@/hooks/useReminderLanding';
-import { useSuggestionNews } from '@/hooks/useSuggestionNews';
+import { usePendingLink } from '@/hooks/sharing/usePendingLink';
+import { useReminderLanding } from '@/hooks/events/useReminderLanding';
+import { useSuggestionNews } from '@/hooks/sharing/useSuggestionNews';
 import { Discover } from '@/screens/Discover';
 
 import { laterScreens } from './laterScreens';

@@ -11,7 +11,7 @@ import { FilterBar } from '@/components/deck/FilterBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { useDeckContext } from '@/hooks/useDeckContext';
+import { useDeckContext } from '@/hooks/deck/useDeckContext';
 import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme/metrics';
 

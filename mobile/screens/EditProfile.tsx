@@ -7,7 +7,7 @@ import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
 import type { StackProps } from '@/navigation/routes';
 import { showToast } from '@/services/toast';
 

@@ -15,7 +15,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { useAgenda } from '@/hooks/useAgenda';
+import { useAgenda } from '@/hooks/events/useAgenda';
 import type { TabProps } from '@/navigation/routes';
 import { canRemind } from '@/services/reminders';
 import { space } from '@/theme/metrics';

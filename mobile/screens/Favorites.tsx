@@ -8,9 +8,9 @@ import { FavoritesToolbar } from '@/components/favorites/FavoritesToolbar';
 import { FinderControls } from '@/components/favorites/FinderControls';
 import { SelectionBar } from '@/components/favorites/SelectionBar';
 import { Screen } from '@/components/ui/Screen';
-import { useFavoriteFinder } from '@/hooks/useFavoriteFinder';
+import { useFavoriteFinder } from '@/hooks/favorites/useFavoriteFinder';
 import { useList } from '@/hooks/useList';
-import { useSelection } from '@/hooks/useSelection';
+import { useSelection } from '@/hooks/favorites/useSelection';
 import type { TabProps } from '@/navigation/routes';
 
 const NONE: Favorite[] = [];

@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useGiving } from '@/hooks/useGiving';
+import { useGiving } from '@/hooks/sharing/useGiving';
 import { useLiveList } from '@/hooks/useLiveList';
 import type { StackProps } from '@/navigation/routes';
 

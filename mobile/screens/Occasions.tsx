@@ -18,7 +18,7 @@ import { UndatedOccasions } from '@/components/occasions/UndatedOccasions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useGiftCalendar } from '@/hooks/useGiftCalendar';
+import { useGiftCalendar } from '@/hooks/occasions/useGiftCalendar';
 import { useToday } from '@/hooks/useToday';
 import { useWindow } from '@/hooks/useWindow';
 import type { StackProps } from '@/navigation/routes';

@@ -8,7 +8,7 @@ import { ProductPicture } from '@/components/products/ProductPicture';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Loading } from '@/components/ui/Loading';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useProduct } from '@/hooks/useProduct';
+import { useProduct } from '@/hooks/products/useProduct';
 import type { StackProps } from '@/navigation/routes';
 import { space } from '@/theme/metrics';
 

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
 import { space } from '@/theme/metrics';
 
 export function ProfileSetup(): ReactNode {

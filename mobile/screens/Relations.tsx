@@ -13,7 +13,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { useIdeaCounts } from '@/hooks/useIdeaCounts';
+import { useIdeaCounts } from '@/hooks/favorites/useIdeaCounts';
 import { useList } from '@/hooks/useList';
 import type { StackProps } from '@/navigation/routes';
 import { space } from '@/theme/metrics';

@@ -5,9 +5,9 @@ import { ArrivalState } from '@/components/sharing/ArrivalState';
 import { JoinedList } from '@/components/sharing/JoinedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useArrival } from '@/hooks/useArrival';
+import { useArrival } from '@/hooks/sharing/useArrival';
 import { useLiveList } from '@/hooks/useLiveList';
-import { useOwnerLanding } from '@/hooks/useOwnerLanding';
+import { useOwnerLanding } from '@/hooks/sharing/useOwnerLanding';
 import type { StackProps } from '@/navigation/routes';
 
 export function SharedList({ route }: StackProps<'SharedList'>): ReactNode {

@@ -16,7 +16,7 @@ import { NoWishes } from '@/components/wishlist/NoWishes';
 import { WishCard } from '@/components/wishlist/WishCard';
 import { WishlistSummary } from '@/components/wishlist/WishlistSummary';
 import { WishNoteSheet } from '@/components/wishlist/WishNoteSheet';
-import { useInvite } from '@/hooks/useInvite';
+import { useInvite } from '@/hooks/sharing/useInvite';
 import { useList } from '@/hooks/useList';
 
 export function Wishlist(): ReactNode {

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { ProfileControl } from '@/hooks/useProfileForm';
+import type { ProfileControl } from '@/hooks/account/useProfileForm';
 import { radius, space } from '@/theme/metrics';
 import { fixedColors } from '@/theme/palettes';
 import { themedStyles } from '@/theme/useTheme';

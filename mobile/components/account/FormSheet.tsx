@@ -4,7 +4,7 @@ import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Submission } from '@/hooks/useSubmit';
+import type { Submission } from '@/hooks/forms/useSubmit';
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;

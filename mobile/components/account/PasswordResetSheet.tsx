@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { TextField } from '@/components/ui/TextField';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useSubmit } from '@/hooks/forms/useSubmit';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { useResetPasswordMutation } from '@/store/api/accountsApi';
 
 import { EmailField } from './EmailField';

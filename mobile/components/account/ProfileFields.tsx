@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
-import type { ProfileControl } from '@/hooks/useProfileForm';
+import type { ProfileControl } from '@/hooks/account/useProfileForm';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme/metrics';
 

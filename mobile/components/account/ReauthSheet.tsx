@@ -2,8 +2,8 @@ import { reauthSchema } from '@gift-discovery/domain/api/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSubmit } from '@/hooks/useSubmit';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useSubmit } from '@/hooks/forms/useSubmit';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { useReauthMutation } from '@/store/api/accountsApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { reauthEnded, selectIsReauthAsked } from '@/store/slices/session';

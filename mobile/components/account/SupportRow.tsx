@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSupport } from '@/hooks/useSupport';
+import { useSupport } from '@/hooks/account/useSupport';
 import { space } from '@/theme/metrics';
 
 /** Opens the mail composer. The address can be copied, for those who have no mail app. */

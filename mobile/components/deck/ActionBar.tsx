@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { PartnerNote } from '@/components/products/PartnerNote';
-import { useBuy } from '@/hooks/useBuy';
-import { useSave } from '@/hooks/useSave';
+import { useBuy } from '@/hooks/products/useBuy';
+import { useSave } from '@/hooks/favorites/useSave';
 import { radius, space } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
-import { useDeckReaction } from '@/hooks/useDeckReaction';
+import { useDeckReaction } from '@/hooks/deck/useDeckReaction';
 import type { Seat } from '@/store/deck/hand';
 import { selectCardsInSight, selectHand } from '@/store/deck/selectors';
 import { useAppSelector } from '@/store/hooks';

@@ -5,9 +5,9 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { DeckSkeleton } from '@/components/skeletons/DeckSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { useArrowKeys } from '@/hooks/useArrowKeys';
-import { useDealer } from '@/hooks/useDealer';
-import { useDeckReaction } from '@/hooks/useDeckReaction';
+import { useArrowKeys } from '@/hooks/deck/useArrowKeys';
+import { useDealer } from '@/hooks/deck/useDealer';
+import { useDeckReaction } from '@/hooks/deck/useDeckReaction';
 import { useWindow } from '@/hooks/useWindow';
 import { seatTaken } from '@/store/deck/deckSlice';
 import type { Seat } from '@/store/deck/hand';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { DeckContext } from '@/hooks/useDeckContext';
+import type { DeckContext } from '@/hooks/deck/useDeckContext';
 
 import { EventFiltersSheet } from './EventFiltersSheet';
 import { EventPickerSheet } from './EventPickerSheet';

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { EventContext, SelfContext } from '@/hooks/useDeckContext';
+import type { EventContext, SelfContext } from '@/hooks/deck/useDeckContext';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { errorText } from '@/locales/errorText';
 import { showToast } from '@/services/toast';

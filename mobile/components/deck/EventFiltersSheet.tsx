@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/Field';
 import { Select } from '@/components/ui/Select';
-import type { EventContext } from '@/hooks/useDeckContext';
+import type { EventContext } from '@/hooks/deck/useDeckContext';
 import { useFormat } from '@/hooks/useFormat';
 import { relationshipApplied, type RelationshipFilter } from '@/store/deck/deckPrefsSlice';
 import { useAppDispatch } from '@/store/hooks';

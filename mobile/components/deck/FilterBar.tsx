@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { CompactToasts } from '@/components/ui/Toasts';
-import type { EventContext, SelfContext } from '@/hooks/useDeckContext';
+import type { EventContext, SelfContext } from '@/hooks/deck/useDeckContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useWindow } from '@/hooks/useWindow';
 import { onToast } from '@/services/toast';

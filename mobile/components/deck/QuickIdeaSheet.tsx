@@ -8,7 +8,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
 import { FormError } from '@/components/ui/FormError';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDraftId } from '@/hooks/useDraftId';
+import { useDraftId } from '@/hooks/forms/useDraftId';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useCreateEventMutation } from '@/store/api/eventsApi';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { BudgetFields } from '@/components/ui/BudgetFields';
 import { SelectField } from '@/components/ui/SelectField';
-import type { SelfContext } from '@/hooks/useDeckContext';
+import type { SelfContext } from '@/hooks/deck/useDeckContext';
 import { useFormat } from '@/hooks/useFormat';
-import { useOccasionOptions } from '@/hooks/useOccasionOptions';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useOccasionOptions } from '@/hooks/occasions/useOccasionOptions';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { openFilters, selfFiltersApplied } from '@/store/deck/deckPrefsSlice';
 import { useAppDispatch } from '@/store/hooks';
 import { asTyped, filtersFormSchema } from '@/utils/filtersForm';

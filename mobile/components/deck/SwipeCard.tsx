@@ -10,11 +10,11 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { useBuy } from '@/hooks/useBuy';
-import { useCardMotion } from '@/hooks/useCardMotion';
-import type { ReactToCard } from '@/hooks/useDeckReaction';
+import { useBuy } from '@/hooks/products/useBuy';
+import { useCardMotion } from '@/hooks/deck/useCardMotion';
+import type { ReactToCard } from '@/hooks/deck/useDeckReaction';
 import { useFormat } from '@/hooks/useFormat';
-import { useSave } from '@/hooks/useSave';
+import { useSave } from '@/hooks/favorites/useSave';
 import { radius } from '@/theme/metrics';
 
 import { CardFace } from './CardFace';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { Agenda, JoinedEvent, OwnEvent } from '@/hooks/useAgenda';
+import type { Agenda, JoinedEvent, OwnEvent } from '@/hooks/events/useAgenda';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 

@@ -15,9 +15,9 @@ import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
-import type { EventForm } from '@/hooks/useEventForm';
+import type { EventForm } from '@/hooks/events/useEventForm';
 import { useFormat } from '@/hooks/useFormat';
-import { useOccasionOptions } from '@/hooks/useOccasionOptions';
+import { useOccasionOptions } from '@/hooks/occasions/useOccasionOptions';
 import { useToday } from '@/hooks/useToday';
 import { customName } from '@/utils/eventWording';
 

@@ -10,9 +10,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { FormError } from '@/components/ui/FormError';
 import { Screen } from '@/components/ui/Screen';
-import { useDraftId } from '@/hooks/useDraftId';
-import { useEventForm } from '@/hooks/useEventForm';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useDraftId } from '@/hooks/forms/useDraftId';
+import { useEventForm } from '@/hooks/events/useEventForm';
+import { useSubmit } from '@/hooks/forms/useSubmit';
 import {
   useCreateEventMutation,
   useDeleteEventMutation,

@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { BannerHeader } from '@/components/ui/BannerHeader';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/events/useCountdown';
 import { useFormat } from '@/hooks/useFormat';
-import { usePeopleNames } from '@/hooks/usePeopleNames';
+import { usePeopleNames } from '@/hooks/events/usePeopleNames';
 import { space } from '@/theme/metrics';
 import { capitalize } from '@/utils/eventWording';
 

@@ -8,7 +8,7 @@ import { OccasionTile } from '@/components/occasions/OccasionTile';
 import { Badge } from '@/components/ui/Badge';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/events/useCountdown';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme/metrics';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useCustom } from '@/hooks/useCustom';
+import { useCustom } from '@/hooks/occasions/useCustom';
 import { useList } from '@/hooks/useList';
 import { useToday } from '@/hooks/useToday';
 

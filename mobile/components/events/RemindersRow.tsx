@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useReminderSwitch } from '@/hooks/useReminderSwitch';
+import { useReminderSwitch } from '@/hooks/events/useReminderSwitch';
 
 export function RemindersRow(): ReactNode {
   const { t } = useTranslation();

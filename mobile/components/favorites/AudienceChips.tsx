@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { Audience } from '@/hooks/useFavoriteFinder';
-import { useIdeaCounts } from '@/hooks/useIdeaCounts';
+import type { Audience } from '@/hooks/favorites/useFavoriteFinder';
+import { useIdeaCounts } from '@/hooks/favorites/useIdeaCounts';
 import { useList } from '@/hooks/useList';
 
 interface AudienceChipsProps {

@@ -12,9 +12,9 @@ import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useFavoriteEdits } from '@/hooks/useFavoriteEdits';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useFavoriteEdits } from '@/hooks/favorites/useFavoriteEdits';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 
 import { PeopleChoice } from './PeopleChoice';
 import { WishButton } from './WishButton';

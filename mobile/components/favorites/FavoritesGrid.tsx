@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet, View } from 'react-native';
 
 import { PartnerNote } from '@/components/products/PartnerNote';
-import type { Selection } from '@/hooks/useSelection';
+import type { Selection } from '@/hooks/favorites/useSelection';
 import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme/metrics';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SkeletonTiles } from '@/components/skeletons/SkeletonTiles';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import type { FavoriteFinder } from '@/hooks/useFavoriteFinder';
+import type { FavoriteFinder } from '@/hooks/favorites/useFavoriteFinder';
 import type { LoadedList } from '@/hooks/useList';
 
 interface FavoritesPlaceholderProps {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import type { Selection } from '@/hooks/useSelection';
+import type { Selection } from '@/hooks/favorites/useSelection';
 import { space } from '@/theme/metrics';
 
 interface FavoritesToolbarProps {

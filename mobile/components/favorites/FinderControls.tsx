@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
-import type { FavoriteFinder } from '@/hooks/useFavoriteFinder';
+import type { FavoriteFinder } from '@/hooks/favorites/useFavoriteFinder';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import { noRefinements } from '@/utils/findFavorites';

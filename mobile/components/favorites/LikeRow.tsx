@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { ProductRow } from '@/components/products/ProductRow';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { useFavoriteEdits } from '@/hooks/useFavoriteEdits';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useFavoriteEdits } from '@/hooks/favorites/useFavoriteEdits';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 import { space } from '@/theme/metrics';
 
 import { SaveButton } from './SaveButton';

@@ -12,7 +12,7 @@ import { Field } from '@/components/ui/Field';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/useFormat';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { asTyped, filtersFormSchema } from '@/utils/filtersForm';
 import { favoriteOrders, noRefinements, type Refinements } from '@/utils/findFavorites';
 

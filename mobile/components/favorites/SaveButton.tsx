@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useSave } from '@/hooks/useSave';
+import { useSave } from '@/hooks/favorites/useSave';
 import type { SaveContext } from '@/store/favorites/saveProduct';
 
 interface SaveButtonProps {

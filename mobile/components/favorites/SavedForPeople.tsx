@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 import { useList } from '@/hooks/useList';
 import { savedFor } from '@/utils/findFavorites';
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useFavoriteEdits } from '@/hooks/useFavoriteEdits';
+import { useFavoriteEdits } from '@/hooks/favorites/useFavoriteEdits';
 import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 

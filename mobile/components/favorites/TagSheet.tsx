@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFavoriteEdits } from '@/hooks/useFavoriteEdits';
+import { useFavoriteEdits } from '@/hooks/favorites/useFavoriteEdits';
 
 import { PeopleChoice } from './PeopleChoice';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { useFavoriteEdits } from '@/hooks/useFavoriteEdits';
+import { useFavoriteEdits } from '@/hooks/favorites/useFavoriteEdits';
 import { selectWishesByProduct } from '@/store/copies/selectors';
 import { useAppSelector } from '@/store/hooks';
 

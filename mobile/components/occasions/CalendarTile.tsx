@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useEntryWording } from '@/hooks/useEntryWording';
+import { useEntryWording } from '@/hooks/occasions/useEntryWording';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 

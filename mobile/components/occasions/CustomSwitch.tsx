@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCustom } from '@/hooks/useCustom';
+import { useCustom } from '@/hooks/occasions/useCustom';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useWindow } from '@/hooks/useWindow';

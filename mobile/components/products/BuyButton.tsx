@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { useBuy } from '@/hooks/useBuy';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useBuy } from '@/hooks/products/useBuy';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 
 interface BuyButtonProps extends Pick<ButtonProps, 'variant' | 'compact' | 'icon' | 'style'> {
   product: Product;

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/deck/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { useDeckReaction } from '@/hooks/useDeckReaction';
-import { useSave } from '@/hooks/useSave';
+import { useDeckReaction } from '@/hooks/deck/useDeckReaction';
+import { useSave } from '@/hooks/favorites/useSave';
 import { selectCurrentHand } from '@/store/deck/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';

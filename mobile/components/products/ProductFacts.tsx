@@ -11,8 +11,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { useBuy } from '@/hooks/useBuy';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useBuy } from '@/hooks/products/useBuy';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 

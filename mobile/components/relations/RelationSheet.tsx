@@ -10,9 +10,9 @@ import { FormError } from '@/components/ui/FormError';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useDraftId } from '@/hooks/useDraftId';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useDraftId } from '@/hooks/forms/useDraftId';
+import { useSubmit } from '@/hooks/forms/useSubmit';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import {
   useCreateRelationMutation,
   useDeleteRelationMutation,

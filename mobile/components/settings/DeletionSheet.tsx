@@ -6,8 +6,8 @@ import * as z from 'zod';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { TextField } from '@/components/ui/TextField';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useSubmit } from '@/hooks/forms/useSubmit';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { showToast } from '@/services/toast';
 import { deleteMyAccount, deleteMyData } from '@/store/account';
 import { useAppDispatch } from '@/store/hooks';

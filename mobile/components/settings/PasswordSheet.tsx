@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/account/FormSheet';
 import { PasswordField } from '@/components/account/PasswordField';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useSubmit } from '@/hooks/forms/useSubmit';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { showToast } from '@/services/toast';
 import { useChangePasswordMutation } from '@/store/api/accountsApi';
 

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { FormError } from '@/components/ui/FormError';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import type { Arrival } from '@/hooks/useArrival';
+import type { Arrival } from '@/hooks/sharing/useArrival';
 
 interface ArrivalStateProps {
   arrival: Exclude<Arrival, { stage: 'member' }>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProductRow } from '@/components/products/ProductRow';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Giving } from '@/hooks/useGiving';
+import type { Giving } from '@/hooks/sharing/useGiving';
 
 /** Asked on coming back from a shop, since tapping Buy proves nothing. */
 export function BoughtQuestion({ giving }: { giving: Giving }): ReactNode {

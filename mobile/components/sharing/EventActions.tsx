@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useFindIdeas } from '@/hooks/useFindIdeas';
+import { useFindIdeas } from '@/hooks/deck/useFindIdeas';
 import { space } from '@/theme/metrics';
 
 interface EventActionsProps {

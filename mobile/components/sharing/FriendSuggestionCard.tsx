@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Giving, Place } from '@/hooks/useGiving';
-import type { SuggestionAnswers } from '@/hooks/useSuggestionAnswers';
+import type { Giving, Place } from '@/hooks/sharing/useGiving';
+import type { SuggestionAnswers } from '@/hooks/sharing/useSuggestionAnswers';
 import type { SuggestedGift } from '@/utils/groupSuggestions';
 
 import { GiftButton } from './GiftButton';

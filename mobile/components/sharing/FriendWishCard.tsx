@@ -1,7 +1,7 @@
 import type { Entry } from '@gift-discovery/domain/api/invites';
 import type { ReactNode } from 'react';
 
-import type { Giving, Place } from '@/hooks/useGiving';
+import type { Giving, Place } from '@/hooks/sharing/useGiving';
 
 import { GiftCard } from './GiftCard';
 import { GivingButtons } from './GivingButtons';

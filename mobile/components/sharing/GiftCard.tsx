@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProductRow } from '@/components/products/ProductRow';
 import { Card } from '@/components/ui/Card';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme/metrics';
 

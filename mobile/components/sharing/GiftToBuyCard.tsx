@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { Giving, Place } from '@/hooks/useGiving';
+import type { Giving, Place } from '@/hooks/sharing/useGiving';
 import { ownerPhrase } from '@/utils/eventWording';
 
 import { GiftCard, giftStyles } from './GiftCard';

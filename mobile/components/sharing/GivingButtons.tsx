@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BuyButton } from '@/components/products/BuyButton';
-import type { Gift, Giving } from '@/hooks/useGiving';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import type { Gift, Giving } from '@/hooks/sharing/useGiving';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 
 import { GiftButton } from './GiftButton';
 import { giftStyles } from './GiftCard';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { SaveButton } from '@/components/favorites/SaveButton';
 import { IconButton } from '@/components/ui/IconButton';
-import type { Giving, Place } from '@/hooks/useGiving';
-import { useIdeaLike } from '@/hooks/useIdeaLike';
+import type { Giving, Place } from '@/hooks/sharing/useGiving';
+import { useIdeaLike } from '@/hooks/sharing/useIdeaLike';
 
 import { GiftCard, giftStyles } from './GiftCard';
 import { GivingButtons } from './GivingButtons';

@@ -6,7 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Loading } from '@/components/ui/Loading';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
-import type { Invite } from '@/hooks/useInvite';
+import type { Invite } from '@/hooks/sharing/useInvite';
 import { radius, size, space } from '@/theme/metrics';
 
 import { LinkPanel } from './LinkPanel';

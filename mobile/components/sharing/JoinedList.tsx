@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useGiving } from '@/hooks/useGiving';
+import { useGiving } from '@/hooks/sharing/useGiving';
 import type { LoadedList } from '@/hooks/useList';
 
 import { BannerScreen } from './BannerScreen';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLinkSharing } from '@/hooks/useLinkSharing';
+import { useLinkSharing } from '@/hooks/sharing/useLinkSharing';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 

@@ -6,7 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
-import { useIsAvailable } from '@/hooks/useIsAvailable';
+import { useIsAvailable } from '@/hooks/products/useIsAvailable';
 import { useList } from '@/hooks/useList';
 import { useSampleProductsQuery } from '@/store/api/productsApi';
 import { searchFavorites } from '@/utils/findFavorites';

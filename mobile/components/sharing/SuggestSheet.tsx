@@ -13,8 +13,8 @@ import { FormError } from '@/components/ui/FormError';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useSubmit } from '@/hooks/forms/useSubmit';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { showToast } from '@/services/toast';
 import { useSuggestMutation } from '@/store/api/suggestionsApi';
 

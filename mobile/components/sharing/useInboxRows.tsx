@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useSuggestionAnswers } from '@/hooks/useSuggestionAnswers';
+import { useSuggestionAnswers } from '@/hooks/sharing/useSuggestionAnswers';
 import { groupSuggestions } from '@/utils/groupSuggestions';
 
 import { GiftButton } from './GiftButton';

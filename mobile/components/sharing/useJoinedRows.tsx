@@ -5,9 +5,9 @@ import { PartnerNote } from '@/components/products/PartnerNote';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useFindIdeas } from '@/hooks/useFindIdeas';
-import type { Giving } from '@/hooks/useGiving';
-import { useSuggestionAnswers } from '@/hooks/useSuggestionAnswers';
+import { useFindIdeas } from '@/hooks/deck/useFindIdeas';
+import type { Giving } from '@/hooks/sharing/useGiving';
+import { useSuggestionAnswers } from '@/hooks/sharing/useSuggestionAnswers';
 import { groupSuggestions } from '@/utils/groupSuggestions';
 
 import { FriendSuggestionCard } from './FriendSuggestionCard';

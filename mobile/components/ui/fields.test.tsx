@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import * as z from 'zod';
 
-import { useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { choose, pickDate } from '@/testing/pickers';
 import { renderScreen } from '@/testing/render';
 import { press, type } from '@/testing/user';

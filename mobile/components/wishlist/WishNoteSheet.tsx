@@ -7,7 +7,7 @@ import { ProductRow } from '@/components/products/ProductRow';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { useAppDispatch } from '@/store/hooks';
 import { wish as putWish } from '@/store/queue/enqueue';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { visitShop } from '@/services/shop';
 import { showToast } from '@/services/toast';
 
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '../useIsOnline';
 
 /** Sends the user to the retailer. `onReturn` runs once, when they come back to the app. */
 export function useBuy(): (product: Product, onReturn?: () => void) => void {

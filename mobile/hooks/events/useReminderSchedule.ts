@@ -4,7 +4,7 @@ import { planReminders } from '@gift-discovery/domain/reminders';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCustom } from '@/hooks/useCustom';
+import { useCustom } from '@/hooks/occasions/useCustom';
 import { useList } from '@/hooks/useList';
 import { useToday } from '@/hooks/useToday';
 import { replaceReminders } from '@/services/reminders';

@@ -9,7 +9,7 @@ import * as edits from '@/store/favorites/favoriteEdits';
 import { useAppDispatch } from '@/store/hooks';
 import type { Undo } from '@/store/queue/enqueue';
 
-import { usePeopleNames } from './usePeopleNames';
+import { usePeopleNames } from '../events/usePeopleNames';
 
 export interface FavoriteEdits {
   edit(favorite: Favorite, input: FavoriteInput): void;

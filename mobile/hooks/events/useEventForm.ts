@@ -7,10 +7,10 @@ import { useEffect, useRef } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCustom } from '@/hooks/useCustom';
+import { useCustom } from '@/hooks/occasions/useCustom';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/forms/useZodForm';
 import { type EventFormOutput, eventFormSchema, type EventFormValues } from '@/utils/eventForm';
 import { proposedTitle } from '@/utils/eventWording';
 

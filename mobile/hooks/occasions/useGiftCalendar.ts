@@ -1,6 +1,6 @@
 import { type CalendarEntry, giftCalendar } from '@gift-discovery/domain/calendar';
 
-import { useCustom } from '@/hooks/useCustom';
+import { useCustom } from '@/hooks/occasions/useCustom';
 import { useList } from '@/hooks/useList';
 import { useToday } from '@/hooks/useToday';
 

@@ -1,7 +1,7 @@
 import type { CalendarEntry } from '@gift-discovery/domain/calendar';
 import { useTranslation } from 'react-i18next';
 
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/events/useCountdown';
 import { useFormat } from '@/hooks/useFormat';
 import { proposedTitle } from '@/utils/eventWording';
 

@@ -1,4 +1,4 @@
-import { useList } from './useList';
+import { useList } from '../useList';
 
 /** How many favorites are tagged with each relation, by the relation's id. */
 export function useIdeaCounts(): ReadonlyMap<string, number> {

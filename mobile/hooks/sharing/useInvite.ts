@@ -8,8 +8,8 @@ import { useCreateInviteMutation } from '@/store/api/invitesApi';
 import { selectList } from '@/store/copies/selectors';
 import { useAppSelector } from '@/store/hooks';
 
-import { useIsOnline } from './useIsOnline';
-import { useList } from './useList';
+import { useIsOnline } from '../useIsOnline';
+import { useList } from '../useList';
 
 export interface Invite {
   target: Link['target'];

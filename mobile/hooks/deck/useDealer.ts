@@ -11,7 +11,7 @@ import { selectLostEventId } from '@/store/deck/selectors';
 import { dealIfDue } from '@/store/deck/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '../useIsOnline';
 
 /** Keeps the seat's hand supplied while Discover is in front. */
 export function useDealer(seat: Seat | null): void {

@@ -1,9 +1,9 @@
 import type { Favorite } from '@gift-discovery/domain/api/favorites';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from './useFormat';
-import { useIsAvailable } from './useIsAvailable';
-import { usePeopleNames } from './usePeopleNames';
+import { useFormat } from '../useFormat';
+import { useIsAvailable } from '../products/useIsAvailable';
+import { usePeopleNames } from '../events/usePeopleNames';
 
 export interface FavoriteFacts {
   available: boolean;

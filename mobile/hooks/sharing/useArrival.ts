@@ -7,7 +7,7 @@ import { useJoinInviteMutation } from '@/store/api/invitesApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { linkSettled, selectPendingToken } from '@/store/slices/pendingLink';
 
-import type { LoadedList } from './useList';
+import type { LoadedList } from '../useList';
 
 /** The last two are what a link gets once a chat app has mangled it. */
 const DEAD: (ApiErrorCode | null)[] = ['invite_invalid', 'not_found', 'invalid_input'];

@@ -10,8 +10,8 @@ import { useSaveProfileMutation } from '@/store/api/accountsApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/slices/session';
 
-import { useSubmit, type Submission } from './useSubmit';
-import { useZodForm } from './useZodForm';
+import { useSubmit, type Submission } from '../forms/useSubmit';
+import { useZodForm } from '../forms/useZodForm';
 
 const schema = profileSchema.extend({
   birthDate: daySchema.refine((day) => ageOn(day, dayOf(new Date())) >= MINIMUM_AGE, {

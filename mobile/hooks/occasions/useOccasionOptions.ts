@@ -2,7 +2,7 @@ import { occasionsBySoonest } from '@gift-discovery/domain/calendar';
 import type { Occasion } from '@gift-discovery/domain/occasions';
 import { useTranslation } from 'react-i18next';
 
-import { useCustom } from '@/hooks/useCustom';
+import { useCustom } from '@/hooks/occasions/useCustom';
 import { useToday } from '@/hooks/useToday';
 
 /** Every occasion for a picker, with what is coming soonest first. */

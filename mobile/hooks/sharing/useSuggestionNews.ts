@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useList } from './useList';
+import { useList } from '../useList';
 
 /** How many suggested products await an answer, on the wishlist and on all events. */
 export function useSuggestionNews(): { wishlist: number; events: number } {

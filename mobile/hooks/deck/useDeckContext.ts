@@ -11,7 +11,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectOwner, selectUser } from '@/store/slices/session';
 import type { Budget } from '@/utils/widerBudget';
 
-import { useList } from './useList';
+import { useList } from '../useList';
 
 /** The filters in force, wherever they come from. */
 interface Filtered {
