@@ -15,8 +15,7 @@ import type { App } from '../http/route-types';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Headers = InjectOptions['headers'];
-// eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests state what they expect of it
-export type Json = any;
+export type Json = unknown;
 
 export interface Answer {
   status: number;
