@@ -70,10 +70,14 @@ function Person({ name, line, note }: { name: string; line: string; note?: strin
     <View accessible style={styles.person}>
       <Avatar name={name} tone="accent" />
       <View style={styles.words}>
-        <Text variant="label" weight="bold" numberOfLines={4}>
+        <Text variant="label" weight="bold" numberOfLines={4} maxFontSizeMultiplier={1.3}>
           {line}
         </Text>
-        {note ? <Text variant="caption">{note}</Text> : null}
+        {note ? (
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {note}
+          </Text>
+        ) : null}
       </View>
     </View>
   );
