@@ -1,6 +1,11 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { expect, type Page } from '@playwright/test';
 
-import { nl } from '../../mobile/locales/nl';
+const dutch = new URL('../../mobile/locales/nl/', import.meta.url);
+const dutchWords = readdirSync(dutch)
+  .map((file) => readFileSync(new URL(file, dutch), 'utf8'))
+  .join(' ');
 
 /**
  * Runs in the page. An ellipsis is meant, so it passes. The app's own words must also stay whole,
@@ -55,7 +60,7 @@ function findClippedText(ownWords: string): string[] {
 }
 
 export async function expectNothingClipped(page: Page) {
-  expect.soft(await page.evaluate(findClippedText, JSON.stringify(nl))).toEqual([]);
+  expect.soft(await page.evaluate(findClippedText, dutchWords)).toEqual([]);
 }
 
 /** As the browser's own font size setting does. */
