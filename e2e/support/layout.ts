@@ -9,7 +9,7 @@ const dutchWords = readdirSync(dutch)
 
 /**
  * Runs in the page. An ellipsis is meant, so it passes. The app's own words must also stay whole,
- * while those of a catalog or a user can be of any length.
+ * while a catalog's, a user's or a mail address can be of any length.
  */
 function findClippedText(ownWords: string): string[] {
   const slack = 2;
@@ -46,7 +46,7 @@ function findClippedText(ownWords: string): string[] {
       if (!free.y && (ink.top < edge.top - leading || ink.bottom > edge.bottom + leading))
         return 'cut at the top or bottom';
     }
-    const word = splitWord(text);
+    const word = text.data.includes('@') ? undefined : splitWord(text);
     return word && `"${word}" is split`;
   }
 
