@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useFavoritesPreload } from '@/hooks/favorites/useFavoritesPreload';
 import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 
@@ -21,6 +22,7 @@ const icons = {
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  useFavoritesPreload({ navigation, state });
 
   function open(key: string, name: string): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

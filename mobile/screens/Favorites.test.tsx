@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SaveButton } from '@/components/favorites/SaveButton';
 import { SavedForPeople } from '@/components/favorites/SavedForPeople';
@@ -53,11 +53,12 @@ test('a gift that is not sold in the user’s country stays, and says so', async
 test('search ignores case and accents, works offline, and offers to clear itself', async () => {
   await goOffline(await open());
   type('Search favorites', 'THEIERE');
-  expect(tiles()).toEqual(['Théière']);
+  await waitFor(() => expect(tiles()).toEqual(['Théière']));
   type('Search favorites', 'veranda orvelle');
-  expect(tiles()).toEqual(['Fern']);
+  await waitFor(() => expect(tiles()).toEqual(['Fern']));
   type('Search favorites', 'zebra');
-  fireEvent.press(screen.getByText('Clear the search'));
+  fireEvent.press(await screen.findByText('Clear the search'));
+  expect(screen.queryByDisplayValue('zebra')).toBeNull();
   expect(tiles()).toHaveLength(3);
 });
 

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { SearchField } from '@/components/ui/SearchField';
 import type { FavoriteFinder } from '@/hooks/favorites/useFavoriteFinder';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 import { noRefinements } from '@/utils/findFavorites';
 
 import { AudienceChips } from './AudienceChips';
+import { FavoritesSearch } from './FavoritesSearch';
 import { RefineSheet } from './RefineSheet';
 
 interface FinderControlsProps {
@@ -29,12 +29,7 @@ export function FinderControls({ finder, linkedId }: FinderControlsProps): React
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
-        <SearchField
-          label={t('favorites.search')}
-          value={typed}
-          onChange={(text) => change({ typed: text })}
-          style={styles.search}
-        />
+        <FavoritesSearch searched={typed} onSearch={(text) => change({ typed: text })} />
         <View>
           <IconButton
             icon="options-outline"
@@ -66,7 +61,6 @@ export function FinderControls({ finder, linkedId }: FinderControlsProps): React
 const useStyles = themedStyles((colors) => ({
   controls: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.xs },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  search: { flex: 1 },
   refine: { borderRadius: radius.card },
   dot: {
     position: 'absolute',
