@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test, vi } from 'vitest';
 
 import type { ReactionRef } from '@/store/queue/changes';
-import { enqueue, react, removeWish, saving, undoReaction, wish } from '@/store/queue/enqueue';
+import { enqueue, react, saving, undoReaction, wish } from '@/store/queue/enqueue';
 
 import { favorites, reactions, wishes } from '../server/db/schema/lists';
 import { useTestServer } from '../server/testing/server';
@@ -136,7 +136,7 @@ async function play(schedule: (typeof steps extends fc.Arbitrary<infer Step> ? S
         expected.wishes.set(item.id, 'manual');
         break;
       case 'unwish':
-        dispatch(removeWish(item.id));
+        dispatch(enqueue([{ type: 'unwish', productId: item.id }]));
         expected.unwish(item.id);
         break;
       case 'deliver':

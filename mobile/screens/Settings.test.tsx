@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
 import { crashReports } from '@/services/crashReports';
-import { removeWish } from '@/store/queue/enqueue';
+import { enqueue } from '@/store/queue/enqueue';
 import { camille, refusal, unreachable } from '@/testing/fakeServices';
 import { renderApp } from '@/testing/render';
 import { press, type } from '@/testing/user';
@@ -115,7 +115,7 @@ test('signing out warns about changes that could not be sent', async () => {
   const { store, services } = await openSettings();
   await act(async () => {
     services.setOnline(false);
-    store.dispatch(removeWish('teapot'));
+    store.dispatch(enqueue([{ type: 'unwish', productId: 'teapot' }]));
   });
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   press('Sign out');

@@ -3,8 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { InjectOptions } from 'fastify';
 
 import type { User } from '@gift-discovery/domain/api/accounts';
+import type { Failure } from '@gift-discovery/domain/api/errors';
 import type { EventInput, GiftEvent } from '@gift-discovery/domain/api/events';
 import type { Link } from '@gift-discovery/domain/api/invites';
+import type { Page } from '@gift-discovery/domain/api/fields';
+import type { Product } from '@gift-discovery/domain/api/products';
 import type { Reaction, ReactionInput } from '@gift-discovery/domain/api/reactions';
 import type { Relation, RelationInput } from '@gift-discovery/domain/api/relations';
 import type { Reservation } from '@gift-discovery/domain/api/reservations';
@@ -14,6 +17,7 @@ import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
 import type { App } from '../http/route-types';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Payload = InjectOptions['body'];
 type Headers = InjectOptions['headers'];
 export type Json = unknown;
 
@@ -31,7 +35,7 @@ export class Client {
     readonly address = '127.0.0.1',
   ) {}
 
-  async send(method: Method, url: string, body?: Json, headers?: Headers): Promise<Answer> {
+  async send(method: Method, url: string, body?: Payload, headers?: Headers): Promise<Answer> {
     const reply = await this.app.inject({
       method,
       url,
@@ -48,26 +52,31 @@ export class Client {
   }
 
   /** The body of an answer that must be a success. */
-  async ok(method: Method, url: string, body?: Json, headers?: Headers): Promise<Json> {
+  async ok<Body = Json>(
+    method: Method,
+    url: string,
+    body?: Payload,
+    headers?: Headers,
+  ): Promise<Body> {
     const answer = await this.send(method, url, body, headers);
-    if (answer.status < 300) return answer.body;
+    if (answer.status < 300) return answer.body as Body;
     throw new Error(`${method} ${url}: ${answer.status} ${JSON.stringify(answer.body)}`);
   }
 
   /** 'ok', or the refusal's code. */
-  async outcome(method: Method, url: string, body?: Json, headers?: Headers): Promise<string> {
+  async outcome(method: Method, url: string, body?: Payload, headers?: Headers): Promise<string> {
     const answer = await this.send(method, url, body, headers);
-    return answer.status < 400 ? 'ok' : answer.body.code;
+    return answer.status < 400 ? 'ok' : (answer.body as Failure).code;
   }
 
   /** The ids of the products that a list holds. */
   async productIds(url: string): Promise<string[]> {
-    return (await this.list(url)).map((item) => item.product.id);
+    return (await this.list<{ product: Product }>(url)).map((item) => item.product.id);
   }
 
   /** The first page's items. */
-  async list(url: string): Promise<Json[]> {
-    return (await this.ok('GET', url)).items;
+  async list<Item = Json>(url: string): Promise<Item[]> {
+    return (await this.ok<Page<Item>>('GET', url)).items;
   }
 }
 
@@ -113,15 +122,15 @@ export class TestUser extends Client {
 
   /** Removes the member of that name from one of this user's links. */
   async removeMember(token: string, name: string): Promise<void> {
-    const link: Link = (await this.list('/invites')).find((own) => own.token === token);
-    const member = link.members.find((joined) => joined.name === name);
+    const link = (await this.list<Link>('/invites')).find((own) => own.token === token);
+    const member = link?.members.find((joined) => joined.name === name);
     await this.ok('DELETE', `/invites/${token}/members/${member?.id}`);
   }
 
   /** Shares the event, or else the wishlist, has the friends join, and gives the link's token. */
   async share(eventId: string | null, ...friends: Client[]): Promise<string> {
     const target = eventId ? 'event' : 'wishlist';
-    const { token } = await this.ok('POST', '/invites', { target, eventId });
+    const { token } = await this.ok<Link>('POST', '/invites', { target, eventId });
     for (const friend of friends) await friend.ok('POST', `/invites/${token}/join`);
     return token;
   }

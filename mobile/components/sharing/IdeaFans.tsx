@@ -21,10 +21,12 @@ export function IdeaFans({ idea }: { idea: Entry }): ReactNode {
   const others = likedBy.filter((_name, index) => index !== mine);
   const names = joinNames(t, myLike ? [t('sharing.names.you'), ...others] : others);
   const sentence = t('sharing.ideas.likedBy', { names });
+  // Beside "everyone likes it", only the badge's star says that this is a top idea.
+  const spoken = likedByAll && top ? `${sentence}. ${t('sharing.ideas.top')}` : sentence;
 
   return (
     <View style={giftStyles.badges}>
-      <View accessible role="img" aria-label={sentence}>
+      <View accessible role="img" aria-label={spoken}>
         <View aria-hidden>
           <AvatarStack names={likedBy} />
         </View>

@@ -8,9 +8,7 @@ import { BuyButton } from '@/components/products/BuyButton';
 import { GiftCard, giftStyles } from '@/components/sharing/GiftCard';
 import { Quote } from '@/components/sharing/Quote';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/services/toast';
-import { useAppDispatch } from '@/store/hooks';
-import { removeWish, restoreWish } from '@/store/queue/enqueue';
+import { useFavoriteEdits } from '@/hooks/favorites/useFavoriteEdits';
 
 interface WishCardProps {
   wish: Wish;
@@ -19,17 +17,9 @@ interface WishCardProps {
 
 export function WishCard({ wish, onEditNote }: WishCardProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const edits = useFavoriteEdits();
   const { product, note } = wish;
   const { title } = product;
-
-  function remove(): void {
-    dispatch(removeWish(product.id));
-    showToast({
-      message: t('wishlist.removed'),
-      action: { label: t('common.undo'), onPress: () => dispatch(restoreWish(wish)) },
-    });
-  }
 
   return (
     <GiftCard
@@ -50,7 +40,7 @@ export function WishCard({ wish, onEditNote }: WishCardProps): ReactNode {
               icon="trash-outline"
               variant="ghost"
               label={t('wishlist.remove', { title })}
-              onPress={remove}
+              onPress={() => edits.takeOffWishlist(product)}
             />
           </View>
         </>

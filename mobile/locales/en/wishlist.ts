@@ -7,7 +7,6 @@ export const wishlist = {
   notShared: 'only you can see it',
   share: 'Share',
   remove: 'Remove {{title}}',
-  removed: 'Removed from your wishlist',
   suggestions: 'Suggested by friends',
   wishes: 'My wishes',
   empty: {

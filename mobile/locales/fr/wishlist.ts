@@ -9,7 +9,6 @@ export const wishlist: typeof english = {
   notShared: 'personne d’autre ne la voit',
   share: 'Partager',
   remove: 'Retirer {{title}}',
-  removed: 'Retiré de votre liste',
   suggestions: 'Suggéré par vos proches',
   wishes: 'Mes envies',
   empty: {

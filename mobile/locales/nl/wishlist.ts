@@ -9,7 +9,6 @@ export const wishlist: typeof english = {
   notShared: 'alleen jij ziet ze',
   share: 'Delen',
   remove: '{{title}} verwijderen',
-  removed: 'Van je verlanglijst gehaald',
   suggestions: 'Tips van vrienden',
   wishes: 'Mijn wensen',
   empty: {

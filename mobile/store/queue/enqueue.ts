@@ -85,16 +85,9 @@ export const undoReaction = (reaction: ReactionRef): AppThunk =>
 export const wish = (product: Product, input?: WishInput): AppThunk =>
   enqueue([wishing(product, input)]);
 
-export const removeWish = (productId: string): AppThunk => enqueue([{ type: 'unwish', productId }]);
-
 /** The opposite of removing a wish. */
 export function rewishing({ product, source, note }: Wish, newId: () => string): Change[] {
   if (source === 'manual') return [wishing(product, { note })];
   const superLike = reacting(newId(), { product, eventId: null, kind: 'superlike' });
   return note === null ? [superLike] : [superLike, wishing(product, { note })];
 }
-
-export const restoreWish =
-  (removed: Wish): AppThunk =>
-  (dispatch, _getState, { newId }) =>
-    dispatch(enqueue(rewishing(removed, newId)));

@@ -4,7 +4,7 @@ import { pass, startStore } from '@/testing/store';
 
 import { selectUnseenNotice } from '../slices/notices';
 import { selectExpiredEmail, selectUser, signedIn } from '../slices/session';
-import { enqueue, react, removeWish, saving, undoReaction, wish } from './enqueue';
+import { enqueue, react, saving, undoReaction, wish } from './enqueue';
 import { selectSeenProductIds, selectWaitingChanges } from './queueSlice';
 import { sendWaitingChanges } from './sender';
 
@@ -125,7 +125,7 @@ test('a manual wish outlives an undone Super Like and a Pass, and leaves favorit
   expect(app.titles('wishlist')).toEqual(['Gift 1']);
 
   app.dispatch(enqueue([saving(gift)]));
-  app.dispatch(removeWish(gift.id));
+  app.dispatch(enqueue([{ type: 'unwish', productId: gift.id }]));
   expect([app.titles('wishlist'), app.titles('favorites')]).toEqual([[], ['Gift 1']]);
 });
 
