@@ -8,10 +8,11 @@ const LARGEST_BATCH = 200;
  */
 export function together<Question, Answer>(
   answerAll: (questions: readonly Question[]) => Promise<Answer[]>,
+  maxBatchSize = LARGEST_BATCH,
 ): (question: Question) => Promise<Answer> {
   const loader = new DataLoader(answerAll, {
     cache: false,
-    maxBatchSize: LARGEST_BATCH,
+    maxBatchSize,
     batchScheduleFn: (dispatch) => setImmediate(dispatch),
   });
   return (question) => loader.load(question);

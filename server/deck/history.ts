@@ -20,6 +20,8 @@ interface History {
 type ReadHistory = (asker: { userId: string; eventId: string | undefined }) => Promise<History>;
 
 const MOST_GROUP_LIKES = 500;
+/** Few, so that Postgres reads the next ones on its other cores while these are ranked. */
+const HISTORIES_PER_STATEMENT = 4;
 
 // Hidden in subqueries, the values give Postgres no reason to plan each call anew.
 const askers = sql`unnest(
@@ -110,7 +112,7 @@ function prepareRead(db: Db, name: string, columns: Columns): ReadHistory {
       eventIds: batch.map(({ eventId }) => eventId ?? null),
     });
     return rows.map(({ answered, rest }) => ({ ...rest, answered: unpackSlots(answered) }));
-  });
+  }, HISTORIES_PER_STATEMENT);
 }
 
 export function historyReader(db: Db): ReadHistory {
