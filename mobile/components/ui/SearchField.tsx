@@ -19,6 +19,15 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, style }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Made apart from `value`, so that a keystroke does not redraw it.
+  const clearButton = (
+    <IconButton
+      variant="ghost"
+      icon="close-circle"
+      label={t('common.clearSearch')}
+      onPress={() => onChange('')}
+    />
+  );
   return (
     <TextBox
       role="searchbox"
@@ -29,16 +38,7 @@ export function SearchField({ label, value, onChange, style }: SearchFieldProps)
       onChangeText={onChange}
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={
-        value !== '' && (
-          <IconButton
-            variant="ghost"
-            icon="close-circle"
-            label={t('common.clearSearch')}
-            onPress={() => onChange('')}
-          />
-        )
-      }
+      trailing={value !== '' && clearButton}
       style={[styles.search, style]}
     />
   );
