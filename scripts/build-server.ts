@@ -13,7 +13,10 @@ for (const name of readdirSync(output).filter((each) => each.startsWith('chunk-'
 }
 
 await build({
-  entryPoints: { cli: packaged('server/cli/main.ts') },
+  entryPoints: {
+    cli: packaged('server/cli/main.ts'),
+    'ranker-thread': packaged('server/deck/thread/main.ts'),
+  },
   outdir: output,
   chunkNames: 'chunk-[hash]',
   bundle: true,

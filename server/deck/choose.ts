@@ -3,12 +3,11 @@ import type { Filters } from './index/filters';
 import type { Evidence } from './ranking/evidence';
 import type { Knowledge } from './ranking/taste';
 import { rankPage, type RankedPage } from './ranking/rank';
-import type { Slot } from './slots';
 
 export interface Choice {
   filters: Filters;
   cursor: Cursor;
-  answered: Slot[];
+  answered: Int32Array;
   evidence: Evidence;
   limit: number;
   seed: number;

@@ -31,7 +31,7 @@ export function decodeCursor(text: string): Cursor {
     throw new Refusal('invalid_input', 'cursor: must be a nextCursor of this list');
   }
   return {
-    dealt: unpackSlots(bytes),
+    dealt: [...unpackSlots(bytes)],
     sweepFrom: parts.sweepFrom === undefined ? undefined : Number(parts.sweepFrom),
   };
 }
@@ -45,7 +45,7 @@ export function withHeld(cursor: Cursor, held: Slot[]): Cursor {
   return { ...cursor, dealt };
 }
 
-export function afterRankedPage(cursor: Cursor, page: Slot[], answered: Slot[]): Cursor {
+export function afterRankedPage(cursor: Cursor, page: Slot[], answered: Int32Array): Cursor {
   const dealt = [...cursor.dealt, ...page];
   // Answered cards stay listed while there is room, so that an undo does not deal one again.
   if (dealt.length <= limits.unansweredCards) return { dealt };

@@ -5,7 +5,6 @@ import type { Caller } from '../access/caller';
 import { toProduct } from '../catalog/products';
 import type { Viewer } from '../catalog/viewer';
 import type { Db } from '../db/database';
-import { choosePage } from './choose';
 import { decodeCursor, encodeCursor, withHeld, type Cursor } from './cursor';
 import { historyReader } from './history';
 import { passesFilters } from './index/filters';
@@ -40,7 +39,8 @@ export function dealer(db: Db, learner: Learner, rows: Rows): Deal {
       ? filtersForEvent(caller, query, event, history.relationship)
       : filtersForMe(caller, query);
 
-    const { cards, next } = choosePage(await learner.knowledgeAt(history.catalogRevision), {
+    const ranker = await learner.rankerAt(history.catalogRevision);
+    const { cards, next } = await ranker.choosePage({
       answered: history.answered,
       evidence: history.evidence,
       filters,

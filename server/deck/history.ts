@@ -5,13 +5,13 @@ import type { ReactionKind, Relationship } from '@gift-discovery/domain/vocabula
 import type { Db } from '../db/database';
 import { together } from '../db/together';
 import { remembered, type Evidence } from './ranking/evidence';
-import { slotInSql, unpackSlots, type Slot } from './slots';
+import { slotInSql, unpackSlots } from './slots';
 
 /** Read afresh for every page, so that no process holds anything of a user's that could go stale. */
 interface History {
   catalogRevision: number;
   /** Every product with a reaction of the caller's in this context. */
-  answered: Slot[];
+  answered: Int32Array;
   evidence: Evidence;
   /** That of the event's first linked person. */
   relationship: Relationship | null;

@@ -3,7 +3,6 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import type { TestUser } from '../testing/client';
 import { useTestServer } from '../testing/server';
-import { choosePage } from './choose';
 import { readRevision } from '../catalog/revision';
 import { Learner } from './learner';
 import { noEvidence } from './ranking/evidence';
@@ -18,10 +17,11 @@ let tent: string, stove: string, novel: string, lamp: string;
 async function dealAfterRelearning(liked: string[] = []) {
   server.clock.advance(++hoursPassed * millisecondsInHour);
   await learner.catchUp();
-  const { cards } = choosePage(await learner.knowledgeAt(await readRevision(server.context.db)), {
+  const ranker = await learner.rankerAt(await readRevision(server.context.db));
+  const { cards } = await ranker.choosePage({
     filters: { country: 'FR', adult: true, minCents: 0, maxCents: Infinity },
     cursor: { dealt: [] },
-    answered: liked.map(slotOf),
+    answered: Int32Array.from(liked, slotOf),
     evidence: { ...noEvidence(), liked: liked.map(slotOf) },
     limit: 5,
     seed: 1,

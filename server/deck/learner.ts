@@ -2,67 +2,60 @@ import { setTimeout } from 'node:timers/promises';
 
 import { readRevision } from '../catalog/revision';
 import type { Context } from '../context';
-import { emptyCrowd } from './crowd/crowd';
 import { loadCrowd } from './crowd/load';
-import type { CatalogIndex } from './index/catalog-index';
 import { loadIndex } from './index/load';
-import { createPace } from './pace';
-import type { Knowledge } from './ranking/taste';
+import { startRanker, type RemoteRanker } from './thread/start';
 
 const CHECK_EVERY_MS = 5000;
 const RELEARN_EVERY_MS = 15 * 60_000;
 /** A catalog this small reloads so fast that a request may as well wait for it, briefly. */
 const SMALL_CATALOG = { size: 10_000, patienceMs: 3000 };
 
-/** Keeps this process's index and crowd up to date in the background. */
+/** Keeps this process's ranker up to date in the background. */
 export class Learner {
-  private readonly stopping = new AbortController();
-  private readonly pace = createPace(this.stopping.signal);
+  private readonly thread = startRanker();
   private readonly timer = setInterval(() => void this.catchUp(), CHECK_EVERY_MS).unref();
-  private catalog?: { index: CatalogIndex; revision: number };
-  private crowd = emptyCrowd();
+  private catalog?: { size: number; revision: number };
   private learntAt = -Infinity;
-  private reloading?: Promise<CatalogIndex>;
+  private reloading?: Promise<void>;
   private learning?: Promise<void>;
 
   constructor(private readonly context: Context) {}
 
-  /** A large catalog's old index serves while the new one is built. */
-  async knowledgeAt(revision: number): Promise<Knowledge> {
-    let index = this.catalog?.index ?? (await this.reload());
-    if (revision !== this.catalog?.revision) {
-      const reloaded = this.reload().catch(() => index);
-      if (index.size <= SMALL_CATALOG.size) {
-        const patience = setTimeout(SMALL_CATALOG.patienceMs, index, { ref: false });
-        index = await Promise.race([reloaded, patience]);
+  /** Waits for a first index. A large catalog's old one serves while the new one is built. */
+  async rankerAt(revision: number): Promise<RemoteRanker> {
+    if (!this.catalog) await this.reload();
+    if (this.catalog && revision !== this.catalog.revision) {
+      const reloaded = this.reload().catch(() => undefined);
+      if (this.catalog.size <= SMALL_CATALOG.size) {
+        await Promise.race([reloaded, setTimeout(SMALL_CATALOG.patienceMs, null, { ref: false })]);
       }
     }
-    return { index, crowd: this.crowd };
+    return this.thread.ranker;
   }
 
   /** Never fails: what went wrong is logged, and tried again at the next check. */
   async catchUp(): Promise<void> {
     for (const outcome of await Promise.allSettled([this.reload(), this.relearn()])) {
-      if (outcome.status === 'fulfilled' || this.stopping.signal.aborted) continue;
+      if (outcome.status === 'fulfilled' || this.thread.ranker.$closed) continue;
       this.context.log.error({ err: outcome.reason }, 'the deck could not catch up');
     }
   }
 
   async stop(): Promise<void> {
     clearInterval(this.timer);
-    this.stopping.abort();
-    await Promise.allSettled([this.reloading, this.learning]);
+    await Promise.allSettled([this.thread.stop(), this.reloading, this.learning]);
   }
 
-  private reload(): Promise<CatalogIndex> {
+  private reload(): Promise<void> {
     return (this.reloading ??= this.loadUntilCurrent().finally(() => (this.reloading = undefined)));
   }
 
-  private async loadUntilCurrent(): Promise<CatalogIndex> {
+  private async loadUntilCurrent(): Promise<void> {
     for (;;) {
       const revision = await readRevision(this.context.db);
-      if (revision === this.catalog?.revision) return this.catalog.index;
-      this.catalog = { index: await loadIndex(this.context.db, this.pace), revision };
+      if (revision === this.catalog?.revision) return;
+      this.catalog = { size: await loadIndex(this.context.db, this.thread.ranker), revision };
     }
   }
 
@@ -73,7 +66,7 @@ export class Learner {
   private async learnIfDue(): Promise<void> {
     const now = this.context.now().getTime();
     if (Math.abs(now - this.learntAt) < RELEARN_EVERY_MS) return;
-    this.crowd = await loadCrowd(this.context.db, this.pace);
+    await loadCrowd(this.context.db, this.thread.ranker);
     this.learntAt = now;
   }
 }

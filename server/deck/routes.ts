@@ -5,16 +5,15 @@ import { pageOf, productIdSchema } from '@gift-discovery/domain/api/fields';
 import { productSchema } from '@gift-discovery/domain/api/products';
 
 import { toProduct } from '../catalog/products';
+import { readRevision } from '../catalog/revision';
 import { viewerOf } from '../catalog/viewer';
 import { notFound } from '../http/refusal';
 import type { Routes } from '../http/route-types';
 import { dealer } from './deal';
 import { passesFilters } from './index/filters';
-import { readRevision } from '../catalog/revision';
 import { Learner } from './learner';
 import { rowReader } from './rows';
 import { openTo } from './scope';
-import { similarTo } from './similar';
 import { slotOf } from './slots';
 
 export const deckRoutes: Routes = (app, context) => {
@@ -49,8 +48,8 @@ export const deckRoutes: Routes = (app, context) => {
       const slot = slotOf(request.params.id);
       const filters = openTo(request.caller);
       const revision = await readRevision(context.db);
-      const { index } = await learner.knowledgeAt(revision);
-      const slots = similarTo(index, slot, filters);
+      const ranker = await learner.rankerAt(revision);
+      const slots = await ranker.similarTo(slot, filters);
       const found = await rows.products([slot, ...slots], revision);
       const original = found.get(slot);
       if (!original || (original.adultsOnly && !filters.adult)) throw notFound('product');

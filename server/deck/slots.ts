@@ -23,9 +23,9 @@ export function packSlots(slots: Slot[]): Buffer {
   return bytes;
 }
 
-export function unpackSlots(bytes: Uint8Array): Slot[] {
+export function unpackSlots(bytes: Uint8Array): Int32Array {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const slots = new Array<Slot>(bytes.length / SLOT_BYTES);
+  const slots = new Int32Array(bytes.length / SLOT_BYTES);
   for (let at = 0; at < slots.length; at++) slots[at] = view.getInt32(at * SLOT_BYTES);
   return slots;
 }

@@ -21,9 +21,14 @@ export function dot(one: Vector, other: Vector): number {
 
 export function addScaled(target: Vector, source: Vector, factor: number): void {
   const { length } = source;
-  for (let at = 0; at < length; at++) {
+  let at = 0;
+  for (; at + 3 < length; at += 4) {
     target[at] = (target[at] as number) + factor * (source[at] as number);
+    target[at + 1] = (target[at + 1] as number) + factor * (source[at + 1] as number);
+    target[at + 2] = (target[at + 2] as number) + factor * (source[at + 2] as number);
+    target[at + 3] = (target[at + 3] as number) + factor * (source[at + 3] as number);
   }
+  for (; at < length; at++) target[at] = (target[at] as number) + factor * (source[at] as number);
 }
 
 /** A number from 0 to 1 that looks random, and is the same for the same whole number. */

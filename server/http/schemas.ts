@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { inputRules, type InputRule } from '@gift-discovery/domain/api/fields';
 
@@ -51,9 +51,8 @@ export function applySchemas(app: App): void {
     }
   });
   // Parsing drops every field that the schema does not name, so a row cannot leak by accident.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (answer) => JSON.stringify(compiled.parse(answer));
+  });
 }

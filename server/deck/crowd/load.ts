@@ -2,9 +2,9 @@ import { count, countDistinct, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { reactions } from '../../db/schema/lists';
-import type { Pace } from '../pace';
 import { slotInSql } from '../slots';
-import { emptyCrowd, learnCrowd, type Basket, type Crowd } from './crowd';
+import type { RemoteRanker } from '../thread/start';
+import type { Basket } from './crowd';
 
 /** With fewer, one person's likes would steer everyone's decks, and show through in them. */
 const FEWEST_PEOPLE = 10;
@@ -42,13 +42,13 @@ async function readBaskets(db: Db): Promise<Basket[]> {
 }
 
 /** Learns afresh from the reactions that exist now, so that deleted ones stop counting. */
-export async function loadCrowd(db: Db, pace: Pace): Promise<Crowd> {
+export async function loadCrowd(db: Db, ranker: RemoteRanker): Promise<void> {
   const people = db
     .selectDistinct({ id: reactions.userId })
     .from(reactions)
     .where(isLike)
     .limit(FEWEST_PEOPLE);
-  if ((await people).length < FEWEST_PEOPLE) return emptyCrowd();
+  if ((await people).length < FEWEST_PEOPLE) return ranker.learnCrowd([], new Map());
 
   const passes = await db
     .select({ slot, people: countDistinct(reactions.userId) })
@@ -57,9 +57,8 @@ export async function loadCrowd(db: Db, pace: Pace): Promise<Crowd> {
     .groupBy(reactions.productId)
     .orderBy(desc(count()))
     .limit(MOST_PASSED);
-  return learnCrowd(
+  return ranker.learnCrowd(
     await readBaskets(db),
     new Map(passes.map((row) => [row.slot, row.people])),
-    pace,
   );
 }

@@ -16,20 +16,36 @@ export interface CatalogIndex {
 }
 
 /** Takes products in the order of their ids. Withdrawn ones too: a like on one still tells a taste. */
-export async function buildIndex(
-  size: number,
-  batches: AsyncIterable<Indexable[]> | Indexable[][],
-  pace: Pace,
-): Promise<CatalogIndex> {
-  const shelves = new Shelves(size);
-  const content = new ContentBuilder(size);
-  for await (const batch of batches) {
-    await pace(batch.length, (position) => {
-      const product = batch[position] as Indexable;
+export class IndexBuilder {
+  private readonly shelves: Shelves;
+  private readonly content: ContentBuilder;
+
+  constructor(
+    private readonly size: number,
+    private readonly pace: Pace,
+  ) {
+    this.shelves = new Shelves(size);
+    this.content = new ContentBuilder(size);
+  }
+
+  add(products: Indexable[]): Promise<void> {
+    return this.pace(products.length, (position) => {
+      const product = products[position] as Indexable;
       const slot = slotOf(product.id);
-      shelves.add(slot, product);
-      content.add(slot, product);
+      this.shelves.add(slot, product);
+      this.content.add(slot, product);
     });
   }
-  return { size, shelves, content: await content.finish(pace) };
+
+  async finish(): Promise<CatalogIndex> {
+    const content = await this.content.finish(this.pace);
+    return { size: this.size, shelves: this.shelves.finish(), content };
+  }
+}
+
+/** For a catalog that is at hand whole, with no gap in its ids. */
+export async function buildIndex(products: Indexable[], pace: Pace): Promise<CatalogIndex> {
+  const builder = new IndexBuilder(products.length, pace);
+  await builder.add(products);
+  return builder.finish();
 }

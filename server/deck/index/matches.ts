@@ -17,7 +17,7 @@ export class Matches {
     return this.isInBudget(slot);
   }
 
-  drop(slots: readonly Slot[]): void {
+  drop(slots: Int32Array): void {
     for (const slot of slots) if (slot < this.size) this.slots.remove(slot);
   }
 

@@ -38,9 +38,13 @@ export class Shelves {
   add(slot: Slot, product: Filterable): void {
     this.prices[slot] = product.priceCents;
     for (const label of labelsOf(product)) this.shelfOf(label).add(slot);
-    for (let band = bandOf(product.priceCents); band <= DEAREST_BAND; band++) {
-      this.upToBand[band]?.add(slot);
-    }
+    this.upToBand[bandOf(product.priceCents)]?.add(slot);
+  }
+
+  /** Call once, after the last product: until then a band holds only its own. */
+  finish(): this {
+    this.upToBand.reduce((cheaper, band) => band.union(cheaper));
+    return this;
   }
 
   priceOf(slot: Slot): number {

@@ -1,10 +1,11 @@
 import { scatter } from '../vectors';
 import type { Taste, Traits } from './taste';
 import { tuning } from './tuning';
-import type { Rule } from './variety';
+import type { Character, Variety } from './variety';
 
 export interface Candidate {
   product: Traits;
+  character: Character;
   /** What the recipient's real answers add to its like rate. */
   lift: number;
   /** Its score for a recipient of unknown taste. */
@@ -20,6 +21,7 @@ export class Lineup {
 
   constructor(
     private readonly taste: Taste,
+    private readonly variety: Variety,
     products: Traits[],
     seed: number,
   ) {
@@ -28,7 +30,7 @@ export class Lineup {
       const curiosity = tuning.curiosity * Math.sqrt(standing.variance);
       const appeal = standing.likeRate + curiosity + TIE_BREAK * scatter(seed + slot);
       const lift = taste.liftOf(product);
-      return { product, lift, appeal, score: appeal + lift };
+      return { product, character: variety.characterOf(slot), lift, appeal, score: appeal + lift };
     });
   }
 
@@ -36,8 +38,8 @@ export class Lineup {
    * A like has the deck dealt afresh, so a card is reached only if those before it were passed.
    * This scores a few finalists as if they had been.
    */
-  takeWithCare(rules: Rule[]): Candidate | undefined {
-    const finalists = this.leaders(rules, tuning.finalists);
+  takeWithCare(): Candidate | undefined {
+    const finalists = this.leaders(tuning.finalists);
     for (const finalist of finalists) {
       finalist.score = finalist.appeal + this.taste.liftOf(finalist.product);
     }
@@ -46,22 +48,24 @@ export class Lineup {
     return winner;
   }
 
-  takeQuickly(rules: Rule[]): Candidate | undefined {
-    return this.take(this.leaders(rules, 1));
+  takeQuickly(): Candidate | undefined {
+    return this.take(this.leaders(1));
   }
 
   private take([candidate]: Candidate[]): Candidate | undefined {
-    if (candidate) candidate.score = -Infinity;
+    if (!candidate) return undefined;
+    candidate.score = -Infinity;
+    this.variety.add(candidate.character);
     return candidate;
   }
 
   /** The best `count` under the first rule that any candidate meets. */
-  private leaders(rules: Rule[], count: number): Candidate[] {
+  private leaders(count: number): Candidate[] {
     const leaders: Candidate[] = [];
-    for (const rule of rules) {
+    for (const rule of this.variety.rulesForNext()) {
       let toBeat = -Infinity;
       for (const candidate of this.candidates) {
-        if (candidate.score <= toBeat || !rule(candidate.product.slot)) continue;
+        if (candidate.score <= toBeat || !rule(candidate.character)) continue;
         const place = leaders.findLastIndex(({ score }) => score >= candidate.score) + 1;
         leaders.splice(place, 0, candidate);
         if (leaders.length > count) leaders.pop();

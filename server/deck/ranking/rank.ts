@@ -52,19 +52,16 @@ export function rankPage(knowledge: Knowledge, request: PageRequest): RankedPage
     ...matches.takeSpread(tuning.spreadCandidates, shift),
   ];
 
-  const lineup = new Lineup(taste, candidates.map(traits), seed);
   const leanings = { liked, themes, likedByGroup: new Set(likedByGroup) };
   const variety = new Variety(index.content, leanings, ahead);
+  const lineup = new Lineup(taste, variety, candidates.map(traits), seed);
   const ownLikes = ownLikesOf(evidence);
 
   const cards: RankedPage['cards'] = [];
   while (cards.length < limit) {
-    const rules = variety.rulesForNext();
-    const card =
-      cards.length < tuning.carefulCards ? lineup.takeWithCare(rules) : lineup.takeQuickly(rules);
+    const card = cards.length < tuning.carefulCards ? lineup.takeWithCare() : lineup.takeQuickly();
     if (!card) break;
     cards.push({ slot: card.product.slot, why: whyDealt(index.content, card, ownLikes) });
-    variety.add(card.product.slot);
   }
   return { cards, hasMore: candidates.length > cards.length };
 }

@@ -22,7 +22,7 @@ test('a settled taste does not depend on the order of its answers, and a like li
         return { ...blank, id: productIdOf(n), title: title.join(' '), priceCents } as Indexable;
       });
       const knowledge = {
-        index: await buildIndex(SIZE, [products], createPace()),
+        index: await buildIndex(products, createPace()),
         crowd: await learnCrowd(baskets, new Map(), createPace()),
       };
       const liftsAfter = (given: [number, number][]) => {

@@ -2,7 +2,14 @@ import { NO_CATEGORY, type Content } from '../index/content';
 import type { Term } from '../index/lists';
 import type { Slot } from '../slots';
 
-export type Rule = (slot: Slot) => boolean;
+/** What the rules ask of a product. It is looked up once, since they ask again for every card. */
+export interface Character {
+  slot: Slot;
+  category: Term;
+  fitsTaste: boolean;
+}
+
+export type Rule = (product: Character) => boolean;
 
 const TWIN_SIMILARITY = 0.6;
 const CARDS_BETWEEN_TWINS = 2;
@@ -16,9 +23,12 @@ interface Leanings {
   likedByGroup: Set<Slot>;
 }
 
+const fitsTaste: Rule = (product) => product.fitsTaste;
+const anyCard: Rule = () => true;
+
 /** Follows a page as it is laid out, and says what its next card should be like. */
 export class Variety {
-  private readonly row: Slot[] = [];
+  private readonly row: Character[] = [];
   private readonly categoryCounts = new Map<Term, number>();
   private readonly likedCategories: Set<Term>;
   private dealt = 0;
@@ -30,57 +40,58 @@ export class Variety {
     ahead: Slot[],
   ) {
     this.likedCategories = new Set(leanings.liked.map((slot) => content.categoryOf(slot)));
-    for (const slot of ahead) this.follow(slot);
+    for (const slot of ahead) this.follow(this.characterOf(slot));
   }
 
-  add(slot: Slot): void {
-    this.follow(slot);
+  characterOf(slot: Slot): Character {
+    const { content, leanings } = this;
+    const isFitting = leanings.themes.length > 0 && content.hasAnyOf(slot, leanings.themes);
+    return { slot, category: content.categoryOf(slot), fitsTaste: isFitting };
+  }
+
+  add(product: Character): void {
+    this.follow(product);
     this.dealt++;
-    if (this.fitsTaste(slot)) this.fitting++;
+    if (product.fitsTaste) this.fitting++;
   }
 
   /** From the most wanted to none at all: the first rule that some candidate meets decides. */
   rulesForNext(): Rule[] {
-    const { fitsTaste, isNoTwin, changesCategory, hasRoom } = this;
     const { likedByGroup, themes } = this.leanings;
     const isGroupsTurn = likedByGroup.size > 0 && this.dealt % 2 === 0;
     const owesTaste =
       themes.length > 0 && (this.fitting + 1) * CARDS_PER_FITTING_CARD <= this.dealt + 2;
     const rules: (Rule | false)[] = [
-      isGroupsTurn && ((slot) => likedByGroup.has(slot)),
-      owesTaste && ((slot) => fitsTaste(slot) && isNoTwin(slot)),
+      isGroupsTurn && (({ slot }) => likedByGroup.has(slot)),
+      owesTaste && ((product) => product.fitsTaste && this.isNoTwin(product)),
       owesTaste && fitsTaste,
-      (slot) => hasRoom(slot) && changesCategory(slot) && isNoTwin(slot),
-      (slot) => changesCategory(slot) && isNoTwin(slot),
-      isNoTwin,
-      () => true,
+      (product) => this.changesCategory(product) && this.hasRoom(product) && this.isNoTwin(product),
+      (product) => this.changesCategory(product) && this.isNoTwin(product),
+      (product) => this.isNoTwin(product),
+      anyCard,
     ];
     return rules.filter((rule) => rule !== false);
   }
 
-  private follow(slot: Slot): void {
-    const category = this.content.categoryOf(slot);
-    this.row.unshift(slot);
-    this.categoryCounts.set(category, (this.categoryCounts.get(category) ?? 0) + 1);
+  private follow(product: Character): void {
+    this.row.unshift(product);
+    this.categoryCounts.set(product.category, (this.categoryCounts.get(product.category) ?? 0) + 1);
   }
 
-  private readonly fitsTaste: Rule = (slot) => this.content.hasAnyOf(slot, this.leanings.themes);
-
-  private readonly isNoTwin: Rule = (slot) => {
+  private isNoTwin({ slot }: Character): boolean {
     for (let back = 0; back < Math.min(CARDS_BETWEEN_TWINS, this.row.length); back++) {
-      if (this.content.similarity(this.row[back] as Slot, slot) >= TWIN_SIMILARITY) return false;
+      const earlier = this.row[back] as Character;
+      if (this.content.similarity(earlier.slot, slot) >= TWIN_SIMILARITY) return false;
     }
     return true;
-  };
+  }
 
-  private readonly changesCategory: Rule = (slot) => {
-    const category = this.content.categoryOf(slot);
-    return category === NO_CATEGORY || category !== this.content.categoryOf(this.row[0] ?? -1);
-  };
+  private changesCategory({ category }: Character): boolean {
+    return category === NO_CATEGORY || category !== this.row[0]?.category;
+  }
 
-  private readonly hasRoom: Rule = (slot) => {
-    const category = this.content.categoryOf(slot);
+  private hasRoom({ category }: Character): boolean {
     if (category === NO_CATEGORY || this.likedCategories.has(category)) return true;
     return (this.categoryCounts.get(category) ?? 0) * CARDS_PER_UNTRIED_CATEGORY <= this.row.length;
-  };
+  }
 }
