@@ -2,7 +2,7 @@ import type { ReactionKind } from './vocabulary';
 
 const cardsLeftAtNextPage = 5;
 const swipesBetweenRefreshes = 5;
-const cardsInSight = 2;
+export const cardsInSight = 2;
 
 export function needsNextPage(queue: readonly string[]): boolean {
   return queue.length <= cardsLeftAtNextPage;

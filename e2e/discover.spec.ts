@@ -121,6 +121,22 @@ test('taps, drags and arrow keys each remove one card for one reaction', async (
   await expect.poll(() => kindsOf(me)).toEqual([...Array(5).fill('like'), 'pass', 'superlike']);
 });
 
+test('a drag that begins as the last one ends takes the next card', async ({ page, me }) => {
+  await page.goto('/app/');
+  await expect(page.locator('[role=button] img')).toHaveCount(2);
+  await hold(page, -160, 0);
+  const { x, y, width, height } = await topCard(page).boundingBox();
+  const middle = { x: x + width / 2, y: y + height / 2 };
+  await Promise.all([
+    page.mouse.up(),
+    page.mouse.move(middle.x, middle.y),
+    page.mouse.down(),
+    page.mouse.move(middle.x + 160, middle.y),
+  ]);
+  await page.mouse.up();
+  await expect.poll(() => kindsOf(me)).toEqual(['like', 'pass']);
+});
+
 test('with no events, event mode prompts for one and then deals for it', async ({ page, me }) => {
   await page.goto('/app/');
   await button(page, 'Switch to “For an event”').click();

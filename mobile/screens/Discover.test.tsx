@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { enqueue } from '@/store/queue/enqueue';
+import { deletionConfirmed } from '@/store/slices/session';
 import { aCard, fakeDeck } from '@/testing/fakeDeck';
 import { camille, refusal } from '@/testing/fakeServices';
 import { renderApp } from '@/testing/render';
@@ -17,15 +19,28 @@ const onTop = (title: string) =>
 const perform = (actionName: string) =>
   fireEvent(screen.getByTestId('top-card'), 'accessibilityAction', { nativeEvent: { actionName } });
 
-async function drag(number: number, translationX: number, translationY = 0) {
-  const end = { translationX, translationY };
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId(`drag gift-${number}`), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, ...end },
-      { state: State.END, ...end },
-    ]),
-  );
+/** The pan starts once the finger is `startsAt` of the way there. */
+function throwCard(x: number, y = 0, startsAt = 0) {
+  const after = (part: number) => ({
+    absoluteX: part * x,
+    absoluteY: part * y,
+    translationX: (part - startsAt) * x,
+    translationY: (part - startsAt) * y,
+  });
+  fireGestureHandler(getByGestureTestId('drag'), [
+    { state: State.BEGAN, absoluteX: 0, absoluteY: 0 },
+    { state: State.ACTIVE, ...after(startsAt) },
+    { state: State.ACTIVE, ...after(1) },
+    { state: State.END, ...after(1) },
+  ]);
+}
+
+const aMoment = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+async function drag(...where: Parameters<typeof throwCard>) {
+  await aMoment();
+  await act(async () => throwCard(...where));
+  await aMoment();
 }
 
 async function openDeck(size: number) {
@@ -37,14 +52,56 @@ async function openDeck(size: number) {
 
 test('drags pass, like and Super Like, and a short one leaves the card on top', async () => {
   const { server } = await openDeck(5);
-  await drag(1, 60);
-  await drag(1, -200);
+  await drag(60);
+  await drag(-200);
   await onTop('Gift 2');
-  await drag(2, 200, -150);
+  await drag(200, -150);
   await onTop('Gift 3');
-  await drag(3, 100, -200);
+  await drag(100, -200);
   await onTop('Gift 4');
   expect(server.reactions()).toEqual(['pass gift-1', 'like gift-2', 'superlike gift-3']);
+});
+
+test('a second drag takes the next card before the first reaction is drawn', async () => {
+  const { server } = await openDeck(5);
+  await screen.findByText('Gift 2', { includeHiddenElements: true });
+  await act(async () => [-200, 200].forEach((x) => throwCard(x)));
+  await onTop('Gift 3');
+  await waitFor(() => expect(server.reactions()).toEqual(['pass gift-1', 'like gift-2']));
+});
+
+test('a drag that the device notices late counts from where the finger landed', async () => {
+  const { server } = await openDeck(3);
+  await drag(150, 0, 0.9);
+  await onTop('Gift 2');
+  expect(server.reactions()).toEqual(['like gift-1']);
+});
+
+test('a card thrown at a full queue comes back, and can be thrown once there is room', async () => {
+  const { server, services, store } = await openDeck(3);
+  act(() => services.setOnline(false));
+  const filling = Array.from({ length: 4500 }, () => ({ type: 'unsave', productId: 'other' }));
+  act(() => store.dispatch(enqueue(filling)));
+  await drag(200);
+  await onTop('Gift 1');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+
+  act(() => store.dispatch(deletionConfirmed({ userId: camille.id })));
+  act(() => services.setOnline(true));
+  await drag(-200);
+  await waitFor(() => expect(server.reactions()).toEqual(['pass gift-1']));
+});
+
+test('the undo toast follows the latest reaction', async () => {
+  const { server } = await openDeck(5);
+  await press('Pass');
+  await screen.findByText('Passed');
+  await press('Like');
+  await screen.findByText('Liked');
+  await press('Undo');
+  await onTop('Gift 2');
+  await waitFor(() => expect(server.reactions()).toEqual(['pass gift-1']));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull());
 });
 
 test('five quick taps and a drag give one reaction for each card removed', async () => {
@@ -53,7 +110,7 @@ test('five quick taps and a drag give one reaction for each card removed', async
   for (let tap = 0; tap < 3; tap++) fireEvent.press(like);
   // These two come before the screen is redrawn, so that both are meant for the fourth card.
   await act(async () => [1, 2].forEach(() => fireEvent.press(like)));
-  await drag(5, -200);
+  await drag(-200);
   await onTop('Gift 6');
   const likes = [1, 2, 3, 4].map((number) => `like gift-${number}`);
   expect(server.reactions()).toEqual([...likes, 'pass gift-5']);
@@ -87,7 +144,7 @@ test('a slow second page shows a skeleton, and not the end of the deck', async (
 
 test('a deck of one card empties, turns its buttons off, and undo brings the card back', async () => {
   const { server } = await openDeck(1);
-  await drag(1, 200);
+  await drag(200);
   await screen.findByText('No more ideas for these filters');
   for (const name of ['Pass', 'Save', 'Super Like', 'Like', 'Buy']) {
     expect(button(name)).toBeDisabled();
@@ -95,7 +152,7 @@ test('a deck of one card empties, turns its buttons off, and undo brings the car
   await press('Undo');
   await onTop('Gift 1');
   await waitFor(() => expect(server.reactions()).toEqual([]));
-  await drag(1, -200);
+  await drag(-200);
   await waitFor(() => expect(server.reactions()).toEqual(['pass gift-1']));
   await press('Show passed cards again');
   await onTop('Gift 1');

@@ -6,14 +6,20 @@ export interface Toast {
   compact?: boolean;
 }
 
-const listeners = new Set<(toast: Toast) => void>();
+/** Its number tells it from an earlier one with the same words. */
+export type ShownToast = Toast & { number: number };
 
-/** Shows a message for five seconds. */
+export const TOAST_LIFETIME_MS = 5000;
+
+const listeners = new Set<(toast: ShownToast) => void>();
+let shown = 0;
+
 export function showToast(toast: Toast): void {
-  listeners.forEach((listener) => listener(toast));
+  const number = ++shown;
+  listeners.forEach((listener) => listener({ ...toast, number }));
 }
 
-export function onToast(listener: (toast: Toast) => void): () => void {
+export function onToast(listener: (toast: ShownToast) => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }

@@ -1,4 +1,3 @@
-import type { Product } from '@gift-discovery/domain/api/products';
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { PartnerNote } from '@/components/products/PartnerNote';
-import { useBuy } from '@/hooks/products/useBuy';
-import { useSave } from '@/hooks/favorites/useSave';
+import type { CardAction } from '@/hooks/deck/useCardActions';
 import { radius, space } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
@@ -17,19 +15,15 @@ import { RoundAction } from './RoundAction';
 type Aim = SharedValue<ReactionKind | null>;
 
 interface ActionBarProps {
-  /** Without a product the buttons are off. */
-  product: Product | undefined;
-  eventId: string | null;
-  onReact: (kind: ReactionKind) => void;
+  saved: boolean;
+  disabled?: boolean;
+  onAct: (action: CardAction) => void;
   aim?: Aim;
 }
 
-export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): ReactNode {
+export function ActionBar({ saved, disabled, onAct, aim }: ActionBarProps): ReactNode {
   const { t } = useTranslation();
-  const buy = useBuy();
-  const { saved, save } = useSave(product, { eventId });
-  const disabled = !product;
-  const reacting = { disabled, onReact, aim };
+  const reacting = { disabled, onAct, aim };
 
   return (
     <View style={styles.bar}>
@@ -41,7 +35,7 @@ export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): R
           tone={saved ? 'brand' : 'plain'}
           label={t(saved ? 'deck.actions.saved' : 'deck.actions.save')}
           disabled={disabled}
-          onPress={save}
+          onPress={() => onAct('save')}
         />
         <ReactionButton kind="superlike" {...reacting} />
         <ReactionButton kind="like" {...reacting} />
@@ -51,7 +45,7 @@ export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): R
           tone="plain"
           label={t('deck.actions.buy')}
           disabled={disabled}
-          onPress={() => product && buy(product)}
+          onPress={() => onAct('buy')}
         />
       </View>
       <PartnerNote />
@@ -59,12 +53,11 @@ export function ActionBar({ product, eventId, onReact, aim }: ActionBarProps): R
   );
 }
 
-interface ReactionButtonProps extends Pick<ActionBarProps, 'onReact' | 'aim'> {
+interface ReactionButtonProps extends Omit<ActionBarProps, 'saved'> {
   kind: ReactionKind;
-  disabled: boolean;
 }
 
-function ReactionButton({ kind, disabled, onReact, aim }: ReactionButtonProps): ReactNode {
+function ReactionButton({ kind, disabled, onAct, aim }: ReactionButtonProps): ReactNode {
   const { t } = useTranslation();
   const { icon, tone } = reactionLooks[kind];
   return (
@@ -74,7 +67,7 @@ function ReactionButton({ kind, disabled, onReact, aim }: ReactionButtonProps): 
       tone={tone}
       label={t(`deck.actions.${kind}`)}
       disabled={disabled}
-      onPress={() => onReact(kind)}
+      onPress={() => onAct(kind)}
     >
       {aim && <Halo kind={kind} aim={aim} />}
     </RoundAction>

@@ -1,66 +1,62 @@
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
-import { shallowEqual } from 'react-redux';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'react-redux';
 
 import { useDeckReaction } from '@/hooks/deck/useDeckReaction';
-import type { Seat } from '@/store/deck/hand';
-import { selectCardsInSight, selectHand } from '@/store/deck/selectors';
+import { useStackGesture, type CardInReach } from '@/hooks/deck/useStackGesture';
+import type { RootState } from '@/store/createStore';
+import { mostCardsInSight, selectHand } from '@/store/deck/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
+import { comeBack, createPose } from '@/utils/cardPose';
 
 import { CardFrame } from './CardFrame';
-import { SwipeCard } from './SwipeCard';
+import { CardsInSight, type CardsInSightProps } from './CardsInSight';
 
-interface CardStackProps {
-  seat: Seat;
+interface CardStackProps extends Pick<CardsInSightProps, 'seat' | 'onTopDrawn' | 'onAct'> {
   aim: SharedValue<ReactionKind | null>;
 }
 
-/** The top card, the one under it, and those that have just left. It lies over its parent. */
-export function CardStack({ seat, aim }: CardStackProps): ReactNode {
+/** The cards, and the gesture that moves them. It lies over its parent, and a swipe does not redraw it. */
+export function CardStack({ seat, aim, onTopDrawn, onAct }: CardStackProps): ReactNode {
   const navigation = useNavigation();
+  const store = useStore<RootState>();
   const react = useDeckReaction();
-  const open = (productId: string): void =>
+  const depth = useAppSelector((state) => Math.min(3, selectHand(state, seat)?.queue.length ?? 0));
+  const [poses] = useState(() => Array.from({ length: mostCardsInSight }, createPose));
+  const inReach = useSharedValue<CardInReach[]>([]);
+
+  const onOpen = (productId: string): void =>
     navigation.navigate('ProductDetail', { productId, fromDeck: true });
 
-  const cards = useAppSelector((state) => selectCardsInSight(state, seat), shallowEqual);
-  const departed = useAppSelector((state) => selectHand(state, seat)?.departed, shallowEqual);
-  const peeking = useAppSelector((state) =>
-    Math.min(2, (selectHand(state, seat)?.queue.length ?? 0) - 1),
-  );
-  const leftWith = (id: string): ReactionKind | null =>
-    departed?.find(({ productId }) => productId === id)?.kind ?? null;
-  const top = cards.find(({ id }) => !leftWith(id));
+  const onThrow = ({ productId, place }: CardInReach, kind: ReactionKind): void => {
+    react(productId, kind);
+    // The store has the last word: an undo may have covered the card, or the queue may be full.
+    const refused = selectHand(store.getState(), seat)?.queue.includes(productId);
+    const pose = poses[place];
+    if (refused && pose) comeBack(pose);
+  };
 
-  // The card that comes in underneath is hidden anyway, so that drawing it can wait its turn.
-  const drawn = useDeferredValue(cards);
-  const shown = cards.filter((card) => card === top || drawn.some(({ id }) => id === card.id));
+  const gesture = useStackGesture({ poses, inReach, aim, onThrow, onOpen });
 
   return (
-    <View style={styles.stack}>
-      {peeking >= 2 && <CardFrame style={styles.third} />}
-      {peeking >= 1 && <CardFrame style={styles.second} />}
-      {shown.reverse().map((card) => (
-        <SwipeCard
-          key={card.id}
-          card={card}
-          eventId={seat.eventId}
-          onTop={card === top}
-          leftWith={leftWith(card.id)}
-          aim={aim}
-          onReact={react}
-          onOpen={open}
-        />
-      ))}
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View style={[styles.stack, depth === 0 && styles.spent]}>
+        {depth >= 3 && <CardFrame style={styles.third} />}
+        {depth >= 2 && <CardFrame style={styles.second} />}
+        <CardsInSight {...{ seat, poses, inReach, onTopDrawn, onAct, onOpen }} />
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  stack: { position: 'absolute', inset: 0, cursor: 'pointer' },
+  spent: { pointerEvents: 'none' },
   second: { top: '50%', left: space.md, right: space.md, bottom: -7 },
   third: { top: '50%', left: space.xl, right: space.xl, bottom: -14 },
 });

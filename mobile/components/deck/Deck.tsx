@@ -1,17 +1,18 @@
+import type { Card } from '@gift-discovery/domain/api/deck';
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { DeckSkeleton } from '@/components/skeletons/DeckSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useArrowKeys } from '@/hooks/deck/useArrowKeys';
+import { useCardActions, type CardAction } from '@/hooks/deck/useCardActions';
 import { useDealer } from '@/hooks/deck/useDealer';
-import { useDeckReaction } from '@/hooks/deck/useDeckReaction';
 import { useWindow } from '@/hooks/useWindow';
 import { seatTaken } from '@/store/deck/deckSlice';
 import type { Seat } from '@/store/deck/hand';
-import { selectDeckStatus, selectHand, topCardOf } from '@/store/deck/selectors';
+import { selectDeckStatus, selectIsTopCardSaved } from '@/store/deck/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 
@@ -32,20 +33,18 @@ export function Deck({ seat, whenEmpty }: DeckProps): ReactNode {
   const dispatch = useAppDispatch();
   const { fontScale } = useWindow();
   const status = useAppSelector((state) => selectDeckStatus(state, seat));
-  const top = useAppSelector((state) => topCardOf(selectHand(state, seat)));
+  const saved = useAppSelector((state) => selectIsTopCardSaved(state, seat));
   const aim = useSharedValue<ReactionKind | null>(null);
-  const reactToCard = useDeckReaction();
+  const act = useCardActions(seat?.eventId ?? null);
 
-  // Read through a ref, so that a swipe does not redraw the reaction buttons.
-  const drawnOnTop = useRef(top);
-  useLayoutEffect(() => {
-    drawnOnTop.current = top;
-  }, [top]);
-  const react = (kind: ReactionKind): void =>
-    drawnOnTop.current && reactToCard(drawnOnTop.current.id, kind);
+  // Kept in a ref, so that a swipe does not redraw the buttons.
+  const drawnOnTop = useRef<Card>(undefined);
+  const noteTop = (card: Card | undefined): void => void (drawnOnTop.current = card);
+  const actOnTop = (action: CardAction): void =>
+    drawnOnTop.current && act(drawnOnTop.current, action);
 
   useDealer(seat);
-  useArrowKeys(react);
+  useArrowKeys(actOnTop);
 
   function standIn(): ReactNode {
     if (status === 'cards') return null;
@@ -69,9 +68,11 @@ export function Deck({ seat, whenEmpty }: DeckProps): ReactNode {
     <>
       <View style={[styles.table, { minHeight: shortestCard * fontScale }]}>
         {standIn()}
-        {seat && <CardStack key={seat.terms} seat={seat} aim={aim} />}
+        {seat && (
+          <CardStack key={seat.terms} seat={seat} aim={aim} onTopDrawn={noteTop} onAct={act} />
+        )}
       </View>
-      <ActionBar product={top} eventId={seat?.eventId ?? null} onReact={react} aim={aim} />
+      <ActionBar saved={saved} disabled={status !== 'cards'} onAct={actOnTop} aim={aim} />
     </>
   );
 }

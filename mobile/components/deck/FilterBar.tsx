@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { CompactToasts } from '@/components/ui/CompactToasts';
 import { IconButton } from '@/components/ui/IconButton';
-import { CompactToasts } from '@/components/ui/Toasts';
 import type { EventContext, SelfContext } from '@/hooks/deck/useDeckContext';
+import { useCompactToast } from '@/hooks/useCompactToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useWindow } from '@/hooks/useWindow';
-import { onToast } from '@/services/toast';
 import { size, space } from '@/theme/metrics';
 
 interface FilterBarProps {
@@ -17,15 +17,14 @@ interface FilterBarProps {
 }
 
 const narrowestForLongChip = 360;
-/** Its five seconds, and its fade. */
-const toastGoneAfterMs = 5400;
 
 /** The filter chip, which draws back while the undo toast stands beside it. */
 export function FilterBar({ context, onOpenFilters }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, fontScale } = useWindow();
-  const sharing = useCompactToastShown();
+  const latest = useCompactToast();
+  const sharing = latest.toast !== null;
 
   const { occasion, relationship } = context;
   const budget = format.budget(context.budget.minCents, context.budget.maxCents);
@@ -52,27 +51,9 @@ export function FilterBar({ context, onOpenFilters }: FilterBarProps): ReactNode
           onPress={onOpenFilters}
         />
       )}
-      <CompactToasts style={styles.toast} />
+      <CompactToasts latest={latest} style={styles.toast} />
     </View>
   );
-}
-
-function useCompactToastShown(): boolean {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const stopListening = onToast(({ compact }) => {
-      if (!compact) return;
-      setShown(true);
-      clearTimeout(timer);
-      timer = setTimeout(() => setShown(false), toastGoneAfterMs);
-    });
-    return () => {
-      stopListening();
-      clearTimeout(timer);
-    };
-  }, []);
-  return shown;
 }
 
 const styles = StyleSheet.create({

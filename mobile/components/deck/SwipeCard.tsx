@@ -1,95 +1,80 @@
 import type { Card } from '@gift-discovery/domain/api/deck';
-import { reactionKinds, type ReactionKind } from '@gift-discovery/domain/vocabulary';
-import type { ReactNode } from 'react';
+import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
+import { memo, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 
-import { useBuy } from '@/hooks/products/useBuy';
-import { useCardMotion } from '@/hooks/deck/useCardMotion';
-import type { ReactToCard } from '@/hooks/deck/useDeckReaction';
+import { cardActions, type CardAction } from '@/hooks/deck/useCardActions';
 import { useFormat } from '@/hooks/useFormat';
-import { useSave } from '@/hooks/favorites/useSave';
 import { radius } from '@/theme/metrics';
+import { comeBack, flyOut, layFlat, type Pose } from '@/utils/cardPose';
 
-import { CardFace } from './CardFace';
 import { cardLabel } from './cardWording';
-import { Stamp } from './Stamp';
+import { MovingCard } from './MovingCard';
 
-interface SwipeCardProps {
+/** In the deck, out of it with a reaction, or unseen until another card takes its view. */
+export type Standing = 'in deck' | ReactionKind | 'spare';
+
+export interface SwipeCardProps {
   card: Card;
-  eventId: string | null;
+  pose: Pose;
+  standing: Standing;
   onTop: boolean;
-  leftWith: ReactionKind | null;
-  aim: SharedValue<ReactionKind | null>;
-  onReact: ReactToCard;
+  /** A higher one covers a lower. */
+  layer: number;
+  onAct: (card: Card, action: CardAction) => void;
   onOpen: (productId: string) => void;
 }
 
-const degreesPerPoint = 6 / 104;
-const steepestTilt = 14;
-const actionNames = [...reactionKinds, 'save', 'buy'] as const;
-
-export function SwipeCard({ card, eventId, ...motion }: SwipeCardProps): ReactNode {
-  const { onTop, onReact, onOpen } = motion;
+/** A card's place on the stack, and what it is to a screen reader or a keyboard. */
+export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps): ReactNode {
+  const { card, pose, standing, onTop, layer, onAct, onOpen } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const buy = useBuy();
-  const { save } = useSave(card, { eventId });
-  const upright = useReducedMotion();
-  const { offset, phase, gesture } = useCardMotion({ ...motion, productId: card.id });
-
-  const pose = useAnimatedStyle(() => {
-    const { x, y } = offset.get();
-    const tilt = upright ? 0 : Math.max(-steepestTilt, Math.min(steepestTilt, x * degreesPerPoint));
-    return {
-      opacity: phase.get() === 'gone' ? 0 : 1,
-      transform: [{ translateX: x }, { translateY: y }, { rotate: `${tilt}deg` }],
-    };
-  });
+  useStandingShown(card.id, standing, pose);
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    const kind = reactionKinds.find((name) => name === actionName);
-    if (kind) onReact(card.id, kind);
-    else if (actionName === 'save') save();
-    else if (actionName === 'buy') buy(card);
+    const action = cardActions.find((name) => name === actionName);
+    if (action) onAct(card, action);
     else onOpen(card.id);
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
-        testID={onTop ? 'top-card' : undefined}
-        accessible
-        role="button"
-        tabIndex={onTop ? 0 : -1}
-        aria-hidden={!onTop}
-        aria-label={cardLabel(t, card, format.price(card.priceCents))}
-        accessibilityHint={t('deck.card.hint')}
-        accessibilityActions={[
-          { name: 'activate' },
-          ...actionNames.map((name) => ({ name, label: t(`deck.actions.${name}`) })),
-        ]}
-        onAccessibilityAction={act}
-        style={[styles.card, onTop ? styles.live : styles.inert, pose]}
-      >
-        <CardFace card={card} />
-        {reactionKinds.map((kind) => (
-          <Stamp key={kind} kind={kind} offset={offset} />
-        ))}
-      </Animated.View>
-    </GestureDetector>
+    <View
+      testID={onTop ? 'top-card' : undefined}
+      accessible
+      role="button"
+      tabIndex={onTop ? 0 : -1}
+      aria-hidden={!onTop}
+      aria-label={cardLabel(t, card, format.price(card.priceCents))}
+      accessibilityHint={t('deck.card.hint')}
+      accessibilityActions={[
+        { name: 'activate' },
+        ...cardActions.map((name) => ({ name, label: t(`deck.actions.${name}`) })),
+      ]}
+      onAccessibilityAction={act}
+      style={[styles.card, { zIndex: layer }, onTop && styles.top]}
+    >
+      <MovingCard card={card} pose={pose} />
+    </View>
   );
+});
+
+/** Moves the card when a button, a key or an undo has changed its standing. */
+function useStandingShown(productId: string, standing: Standing, pose: Pose): void {
+  const { height } = useWindowDimensions();
+  const posedFor = useRef<string>(undefined);
+  const show = useEffectEvent(() => {
+    if (posedFor.current !== productId || standing === 'spare')
+      layFlat(pose, standing === 'in deck');
+    else if (standing === 'in deck') comeBack(pose);
+    else flyOut(pose, standing, height);
+    posedFor.current = productId;
+  });
+  useLayoutEffect(() => show(), [productId, standing]);
 }
 
 const styles = StyleSheet.create({
-  // In a browser `willChange` lets the card move as one layer, where it would be painted anew.
-  card: { position: 'absolute', inset: 0, borderRadius: radius.deck, willChange: 'transform' },
-  live: { pointerEvents: 'auto', cursor: 'pointer' },
-  inert: { pointerEvents: 'none' },
+  card: { position: 'absolute', inset: 0, borderRadius: radius.deck, pointerEvents: 'none' },
+  top: { pointerEvents: 'box-only' },
 });

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/deck/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { useDeckReaction } from '@/hooks/deck/useDeckReaction';
-import { useSave } from '@/hooks/favorites/useSave';
+import { useCardActions } from '@/hooks/deck/useCardActions';
+import { useIsSaved, useSave } from '@/hooks/favorites/useSave';
 import { selectCurrentHand } from '@/store/deck/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
@@ -24,19 +24,20 @@ interface ProductActionsProps {
 export function ProductActions({ product, fromDeck }: ProductActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const react = useDeckReaction();
-  const { saved, save } = useSave(product);
+  const saved = useIsSaved(product.id);
+  const save = useSave();
   const hand = useAppSelector(selectCurrentHand);
   // Decided once, so that the buttons do not change while the screen slides away.
   const [dealtIn] = useState(fromDeck && hand?.queue[0] === product.id ? hand : undefined);
+  const act = useCardActions(dealtIn?.eventId ?? null);
 
   if (dealtIn) {
     return (
       <ActionBar
-        product={product}
-        eventId={dealtIn.eventId}
-        onReact={(kind) => {
-          react(product.id, kind);
+        saved={saved}
+        onAct={(action) => {
+          act(product, action);
+          if (action === 'save' || action === 'buy') return;
           navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true });
         }}
       />
@@ -50,7 +51,7 @@ export function ProductActions({ product, fromDeck }: ProductActionsProps): Reac
           variant="neutral"
           icon={saved ? 'bookmark' : 'bookmark-outline'}
           label={t(saved ? 'deck.actions.saved' : 'deck.actions.save')}
-          onPress={save}
+          onPress={() => save(product)}
           style={styles.half}
         />
         <BuyButton product={product} variant="primary" compact={false} style={styles.half} />

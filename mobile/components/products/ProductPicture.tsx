@@ -1,10 +1,11 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
+
+import { Picture } from './Picture';
 
 interface ProductPictureProps {
   product: { imageUrl: string };
@@ -30,15 +31,9 @@ export function ProductPicture({
       {brokenUrl === imageUrl ? (
         <Icon name="gift-outline" size={size ? size / 2 : 64} color="edge" />
       ) : (
-        <Image
-          source={imageUrl}
-          recyclingKey={imageUrl}
-          alt=""
-          contentFit="contain"
-          cachePolicy="memory-disk"
-          onError={() => setBrokenUrl(imageUrl)}
-          style={[styles.picture, faded && styles.faded]}
-        />
+        <View style={[styles.picture, faded && styles.faded]}>
+          <Picture url={imageUrl} onError={() => setBrokenUrl(imageUrl)} />
+        </View>
       )}
     </View>
   );

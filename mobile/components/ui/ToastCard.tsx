@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { Toast } from '@/services/toast';
+import { TOAST_LIFETIME_MS, type ShownToast } from '@/services/toast';
 import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/useTheme';
 
@@ -10,8 +10,7 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface ToastCardProps extends Toast {
-  duration: number;
+interface ToastCardProps extends ShownToast {
   onDone: () => void;
 }
 
@@ -22,7 +21,7 @@ export function ToastCard({
   action,
   tone,
   compact,
-  duration,
+  number,
   onDone,
 }: ToastCardProps): ReactNode {
   const styles = useStyles();
@@ -60,11 +59,12 @@ export function ToastCard({
       )}
       {action && !still && (
         <Animated.View
+          key={number}
           style={[
             styles.timer,
             {
               animationName: drain,
-              animationDuration: duration,
+              animationDuration: TOAST_LIFETIME_MS,
               animationTimingFunction: 'linear',
               animationFillMode: 'forwards',
             },

@@ -1,35 +1,32 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 
-import { onToast, type Toast } from '@/services/toast';
+import { onToast, TOAST_LIFETIME_MS, type ShownToast } from '@/services/toast';
 import { size, space } from '@/theme/metrics';
 
 import { TopLayer } from './overlays';
 import { ToastCard } from './ToastCard';
 
-const LIFETIME_MS = 5000;
-const COMPACT = 'compact';
-const toaster = {
+const ID = 'wide';
+
+export const toaster = {
   position: 'top-center',
   animation: { enter: FadeIn.duration(150), exit: FadeOut.duration(150) },
   // On iOS that overlay is modal: VoiceOver would reach nothing else for as long as a toast shows.
   fullWindowOverlay: false,
 } as const;
 
-let shown = 0;
-
-/** Each place holds one toast, which the next one replaces without moving. */
-function present(toast: Toast): void {
-  const id = toast.compact ? COMPACT : 'wide';
-  shown += 1;
+/** The top holds one toast, which the next one replaces without moving. */
+function present(toast: ShownToast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
-  sonner.custom(
-    <ToastCard key={shown} {...toast} duration={LIFETIME_MS} onDone={() => sonner.dismiss(id)} />,
-    { id, duration: LIFETIME_MS, toasterId: toast.compact ? COMPACT : undefined },
-  );
+  if (toast.compact) return;
+  sonner.custom(<ToastCard {...toast} onDone={() => sonner.dismiss(ID)} />, {
+    id: ID,
+    duration: TOAST_LIFETIME_MS,
+  });
 }
 
 /** Shows toasts at the top of the app, or just under the back button of a screen that has one. */
@@ -46,15 +43,6 @@ export function Toasts({ clearBackButton }: { clearBackButton: boolean }): React
   );
 }
 
-/** The room that a screen keeps for compact toasts, so that they cover none of its controls. */
-export function CompactToasts({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
-  return (
-    <View style={[styles.slot, style]}>
-      <Toaster {...toaster} id={COMPACT} positionerStyle={styles.flush} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   column: {
     position: 'absolute',
@@ -66,6 +54,4 @@ const styles = StyleSheet.create({
     marginHorizontal: 'auto',
     pointerEvents: 'box-none',
   },
-  slot: { height: size.target, pointerEvents: 'box-none' },
-  flush: { top: 0, height: size.target },
 });

@@ -7,7 +7,7 @@ import { reactToTopCard } from '@/store/deck/thunks';
 import { useAppDispatch } from '@/store/hooks';
 import { undoReaction } from '@/store/queue/enqueue';
 
-export type ReactToCard = (productId: string, kind: ReactionKind) => void;
+type ReactToCard = (productId: string, kind: ReactionKind) => void;
 
 /** Reacts to the card on top of the deck, and offers to undo it. */
 export function useDeckReaction(): ReactToCard {
@@ -19,7 +19,6 @@ export function useDeckReaction(): ReactToCard {
     if (kind === 'superlike') haptics.success();
     else haptics.impact();
     const action = { label: t('common.undo'), onPress: () => dispatch(undoReaction(reaction)) };
-    // In a task of its own, so that the next card does not wait for the toast to be laid out.
-    setTimeout(() => showToast({ compact: true, message: t(`deck.done.${kind}`), action }));
+    showToast({ compact: true, message: t(`deck.done.${kind}`), action });
   };
 }

@@ -9,22 +9,17 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { useFavoriteEdits } from './useFavoriteEdits';
 
-export interface Save {
-  saved: boolean;
-  /** Never removes. With nothing left to save, it opens the favorite's note and people. */
-  save(): void;
+export function useIsSaved(productId: string): boolean {
+  return useAppSelector((state) => selectFavoritesByProduct(state).has(productId));
 }
 
-export function useSave(product: Product | undefined, context?: SaveContext): Save {
+/** Never removes. With nothing left to save, it opens the favorite's note and people. */
+export function useSave(context?: SaveContext): (product: Product) => void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const edits = useFavoriteEdits();
-  const saved = useAppSelector(
-    (state) => product !== undefined && selectFavoritesByProduct(state).has(product.id),
-  );
 
-  function save(): void {
-    if (!product) return;
+  return (product) => {
     const open = (): void => void dispatch(favoriteOpened(product.id));
     const outcome = dispatch(saveProduct(product, context));
     switch (outcome.kind) {
@@ -46,7 +41,5 @@ export function useSave(product: Product | undefined, context?: SaveContext): Sa
       case 'alreadySaved':
         return open();
     }
-  }
-
-  return { saved, save };
+  };
 }

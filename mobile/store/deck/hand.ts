@@ -1,4 +1,5 @@
 import type { Card, DeckPage, DeckQuery } from '@gift-discovery/domain/api/deck';
+import { keptOnRefresh } from '@gift-discovery/domain/dealing';
 import type { Relationship } from '@gift-discovery/domain/vocabulary';
 
 import type { ReactionRef } from '../queue/changes';
@@ -23,7 +24,7 @@ export interface Hand extends Pick<Seat, 'eventId' | 'terms'> {
   relationship: Relationship | null;
 }
 
-const departuresKept = 2;
+export const departuresKept = 2;
 
 export function emptyHand({ eventId, terms }: Seat): Hand {
   return {
@@ -45,11 +46,14 @@ function pruned(hand: Hand): Hand {
 }
 
 export function withPage(hand: Hand, page: DeckPage, queue: string[]): Hand {
+  // A card that the user may be looking at keeps its words.
+  const inSight = keptOnRefresh(hand.queue);
+  const dealt = page.items.filter(({ id }) => !inSight.includes(id));
   return pruned({
     ...hand,
     queue,
     departed: hand.departed.filter(({ productId }) => !queue.includes(productId)),
-    cards: { ...hand.cards, ...Object.fromEntries(page.items.map((card) => [card.id, card])) },
+    cards: { ...hand.cards, ...Object.fromEntries(dealt.map((card) => [card.id, card])) },
     nextCursor: page.nextCursor ?? null,
     relationship: page.relationship,
   });

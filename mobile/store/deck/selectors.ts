@@ -1,11 +1,17 @@
 import type { Card } from '@gift-discovery/domain/api/deck';
-import { keptOnRefresh, needsNextPage, needsRefresh } from '@gift-discovery/domain/dealing';
+import {
+  cardsInSight,
+  keptOnRefresh,
+  needsNextPage,
+  needsRefresh,
+} from '@gift-discovery/domain/dealing';
 
 import type { ApiErrorCode } from '../api/apiError';
+import { selectFavoritesByProduct } from '../copies/selectors';
 import type { RootState } from '../createStore';
 import { selectWaitingChanges } from '../queue/queueSlice';
 import type { DeckPrefs } from './deckPrefsSlice';
-import type { Hand, Seat } from './hand';
+import { departuresKept, type Hand, type Seat } from './hand';
 
 export type DeckStatus = 'cards' | 'loading' | 'empty' | ApiErrorCode;
 
@@ -22,6 +28,10 @@ export function selectCurrentHand(state: RootState): Hand | undefined {
 
 export function topCardOf(hand: Hand | undefined): Card | undefined {
   return hand?.cards[hand.queue[0] ?? ''];
+}
+
+export function selectIsTopCardSaved(state: RootState, seat: Seat | null): boolean {
+  return selectFavoritesByProduct(state).has(topCardOf(selectHand(state, seat))?.id ?? '');
 }
 
 /** A failure shows only once the cards in hand have run out. */
@@ -52,6 +62,8 @@ export function selectLostEventId({ deck: { sitting } }: RootState): string | nu
   const refused = sitting?.failure === 'not_found' || sitting?.failure === 'invite_invalid';
   return refused ? sitting.seat.eventId : null;
 }
+
+export const mostCardsInSight = departuresKept + cardsInSight;
 
 /** From front to back: the cards that have just left, the top card, and the one under it. */
 export function selectCardsInSight(state: RootState, seat: Seat): Card[] {

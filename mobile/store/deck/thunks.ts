@@ -53,7 +53,9 @@ export const reactToTopCard =
     const hand = selectCurrentHand(getState());
     const product = topCardOf(hand);
     if (!hand || product?.id !== productId) return null;
-    return dispatch(react({ product, eventId: hand.eventId, kind }));
+    const reaction = dispatch(react({ product, eventId: hand.eventId, kind }));
+    const wasQueued = topCardOf(selectCurrentHand(getState())) !== product;
+    return wasQueued ? reaction : null;
   };
 
 /** Rejects with the API's error. */
