@@ -4,6 +4,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import type { Db } from '../db/database';
 import { logins } from '../db/schema/accounts';
+import { relations } from '../db/schema/events';
 import { suggestions } from '../db/schema/sharing';
 import { useTestServer } from '../testing/server';
 
@@ -55,6 +56,24 @@ describe.runIf(process.env.TEST_DATABASE_URL)('on Postgres', () => {
       expect(await Promise.all([write, deletion])).toEqual(['ok', 'ok']);
     },
   );
+
+  test("two members of each other's events can delete their data at the same moment", async () => {
+    const pair = [await server.newUser(), await server.newUser()];
+    const productId = await server.addProduct();
+    for (const [owner, friend] of [pair, pair.toReversed()]) {
+      const { id: eventId } = await owner.addEvent();
+      await owner.share(eventId, friend);
+      await friend.react(productId, 'like', { eventId });
+      await owner.addRelation();
+    }
+
+    // Each has then deleted their event with the other's like, and has yet to delete their own like.
+    const release = await hold((tx) => tx.select().from(relations).for('update'));
+    const deletions = pair.map((user) => user.outcome('DELETE', '/me/data'));
+    await untilWaiting(2);
+    release();
+    expect(await Promise.all(deletions)).toEqual(['ok', 'ok']);
+  });
 
   test('a login that is being deleted holds up nobody who asks at the same moment', async () => {
     const [leaving, other] = [await server.newUser(), await server.newUser()];

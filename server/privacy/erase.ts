@@ -21,8 +21,16 @@ export async function deleteRowsOf(db: Db, userId: string): Promise<void> {
   await db.delete(members).where(and(eq(members.userId, userId), eq(members.removed, false)));
 }
 
-export async function eraseData(context: Context, userId: string): Promise<void> {
-  await context.db.transaction(async (tx) => {
+/** One at a time: two friends delete each other's rows in opposite orders, and would deadlock. */
+function erasing({ db }: Context, erase: (tx: Db) => Promise<void>): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('erasure'))`);
+    await erase(tx);
+  });
+}
+
+export function eraseData(context: Context, userId: string): Promise<void> {
+  return erasing(context, async (tx) => {
     // First, since every write locks this row: those under way finish, and later ones are refused.
     const [user] = await tx
       .update(users)
@@ -35,8 +43,8 @@ export async function eraseData(context: Context, userId: string): Promise<void>
   });
 }
 
-export async function eraseAccount(context: Context, userId: string): Promise<void> {
-  await context.db.transaction(async (tx) => {
+export function eraseAccount(context: Context, userId: string): Promise<void> {
+  return erasing(context, async (tx) => {
     await tx.delete(users).where(eq(users.id, userId));
     await recordErasure(context, { kind: 'account', id: userId });
   });
