@@ -157,6 +157,23 @@ test('a changed password signs in after signing out, and the language outlives b
   await expect(page.locator('html')).toHaveAttribute('lang', 'nl');
 });
 
+test('a second tab follows the first out of one account and into another', async ({
+  page,
+  me,
+  signUp,
+}) => {
+  const { user } = await signUp({ name: 'Noor' });
+  const second = await page.context().newPage();
+  await second.goto('/app/');
+  await expect(second.getByText(me.user.name)).toBeVisible();
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await expect(second.getByLabel('Email')).toBeVisible();
+  await enterCredentials(page, user.email);
+  await expect(second.getByText('Noor')).toBeVisible();
+});
+
 test('by keyboard, a sheet takes the focus and gives it back', async ({ page, me }) => {
   await page.goto('/app/settings');
   await expect(page.getByText(me.user.email)).toBeVisible();

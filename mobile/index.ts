@@ -1,3 +1,5 @@
+import './utils/withoutEval';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
