@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
-import { instantSchema, noteSchema, relationIdsSchema } from './fields';
+import { idSchema, instantSchema, noteSchema, relationIdsSchema } from './fields';
 import { productSchema } from './products';
 
 export const favoriteInputSchema = z.object({
   note: noteSchema.optional(),
   relationIds: relationIdsSchema.optional(),
+  /** The event whose deck showed it, which then learns from it for this user alone. */
+  fromEventId: idSchema.optional(),
   restore: z
     .object({ createdAt: instantSchema, savedPriceCents: z.int32().min(0) })
     .optional()

@@ -49,13 +49,13 @@ const savedForMe = sql`array(
 
 const forEvent = sql`reactions where user_id = ${user} and event_id = ${event}`;
 const linkedPeople = sql`select relation_id from event_people where event_id = ${event}`;
-/** Relations are their owner's alone, so these two lists are empty for a member. */
-const savedForPeople = sql`array(
+/** Relations are their owner's alone, so that a member learns nothing through them. */
+const savedForEvent = sql`array(
   select ${slot} from favorites
-  where user_id = ${user} and product_id in (
+  where user_id = ${user} and (from_event_id = ${event} or product_id in (
     select product_id from favorite_people
     where user_id = ${user} and relation_id in (${linkedPeople})
-  )
+  ))
   order by created_at desc ${most(remembered.saved)}
 )`;
 const likedEarlier = sql`array(
@@ -124,7 +124,7 @@ export function historyReader(db: Db): ReadHistory {
     relationship: sql`null`,
   });
   const ofEvent = historyOf(forEvent, {
-    saved: savedForPeople,
+    saved: savedForEvent,
     likedEarlier,
     likedByGroup,
     relationship: firstRelationship,

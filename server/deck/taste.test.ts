@@ -115,6 +115,30 @@ describe('taste belongs to the recipient', () => {
     },
   );
 
+  test("a member's Saves on an event teach their deck for it, and no other deck", async () => {
+    const [event, friend] = [await user.addEvent(), await server.newUser()];
+    await user.share(event.id, friend);
+    const others = () => Promise.all([deckOf(user, event.id), deckOf(friend)]);
+    const before = await others();
+    for (const id of some('crafts')) {
+      await friend.ok('PUT', `/favorites/${id}`, { fromEventId: event.id });
+    }
+
+    expect(countOf('crafts', await deckOf(friend, event.id))).toBeGreaterThanOrEqual(
+      A_THIRD_OF_A_PAGE,
+    );
+    expect(await others()).toEqual(before);
+  });
+
+  test('a Save outlasts its event, and one that names a lost event is kept all the same', async () => {
+    const { id: fromEventId } = await user.addEvent();
+    const [before, after] = some('crafts');
+    await user.ok('PUT', `/favorites/${before}`, { fromEventId });
+    await user.ok('DELETE', `/events/${fromEventId}`);
+    await user.ok('PUT', `/favorites/${after}`, { fromEventId });
+    expect(await user.list('/favorites')).toHaveLength(2);
+  });
+
   test("the group's likes come early, with their names, and teach the deck", async () => {
     const [event, friend] = [await user.addEvent(), await server.newUser({ name: 'Noor' })];
     await user.share(event.id, friend);

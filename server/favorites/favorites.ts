@@ -1,9 +1,9 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Favorite, FavoriteInput } from '@gift-discovery/domain/api/favorites';
 import { limits } from '@gift-discovery/domain/limits';
 
-import { requireOwnRelations, requireProduct } from '../access/access';
+import { mayUseEvent, requireOwnRelations, requireProduct } from '../access/access';
 import type { Caller } from '../access/caller';
 import { writeAs } from '../access/write-as';
 import { suitsAge } from '../catalog/adults-only';
@@ -12,6 +12,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { onlyRow } from '../db/only-row';
 import { products } from '../db/schema/catalog';
+import { events } from '../db/schema/events';
 import { favoritePeople, favorites } from '../db/schema/lists';
 import { type Outline, withProducts } from '../http/outlines';
 import { limitReached } from '../http/refusal';
@@ -49,13 +50,23 @@ async function tagPeople(tx: Db, caller: Caller, productId: string, ids: string[
   if (tags.length > 0) await tx.insert(favoritePeople).values(tags);
 }
 
+/** Null otherwise: a Save that waited offline must not be lost because its event is gone. */
+function ifStillOpen(caller: Caller, eventId: string): SQL<string | null> {
+  return sql`(
+    select id from ${events} as shown where id = ${eventId} and ${mayUseEvent(caller.id, eventId)}
+    for key share of shown
+  )`;
+}
+
 /** Fields that are left out keep their values. */
 export function saveFavorite(
   { db, now }: Context,
   caller: Caller,
   viewer: Viewer,
-  { productId, note, relationIds, restore }: FavoriteInput & { productId: string },
+  input: FavoriteInput & { productId: string },
 ): Promise<Favorite> {
+  const { productId, note, relationIds, restore } = input;
+  const fromEventId = input.fromEventId && ifStillOpen(caller, input.fromEventId);
   return writeAs(db, caller, async (tx) => {
     const { priceCents } = await requireProduct(tx, caller, productId);
     const others = and(eq(favorites.userId, caller.id), ne(favorites.productId, productId));
@@ -65,7 +76,7 @@ export function saveFavorite(
     const saved = restore ?? { savedPriceCents: priceCents, createdAt: now().toISOString() };
     await tx
       .insert(favorites)
-      .values({ userId: caller.id, productId, note, ...saved })
+      .values({ userId: caller.id, productId, note, fromEventId, ...saved })
       .onConflictDoUpdate({
         target: [favorites.userId, favorites.productId],
         set: { note: note === undefined ? sql`${favorites.note}` : note },

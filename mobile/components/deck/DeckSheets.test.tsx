@@ -101,6 +101,17 @@ test('an empty deck says when occasion and relationship do not go together', asy
   await dealtFor({ eventId: 'party', relationship: 'any' });
 });
 
+test("a Save on a friend's event names that event, and makes no wish", async () => {
+  const { services } = await open(3, 'jubilee');
+  await screen.findByTestId('top-card');
+  await press('Save');
+  await waitFor(() =>
+    expect(services.writes()).toMatchObject([
+      { path: '/favorites/gift-1', body: { fromEventId: 'jubilee' } },
+    ]),
+  );
+});
+
 test('a quick idea makes an event and deals for it, with no typing', async () => {
   const made = [];
   const { dealtFor } = await open(3, undefined, {

@@ -41,6 +41,7 @@ export const saveProduct =
     if (favorite) return { kind: 'alreadySaved' };
 
     const forMe = context?.eventId === null;
-    dispatch(enqueue(forMe ? [saving(product), wishing(product)] : [saving(product)]));
+    const save = saving(product, { fromEventId: context?.eventId ?? undefined });
+    dispatch(enqueue(forMe ? [save, wishing(product)] : [save]));
     return { kind: forMe ? 'savedAndWished' : 'saved' };
   };

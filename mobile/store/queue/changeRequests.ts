@@ -16,8 +16,8 @@ export function requestFor(change: Change): ApiRequest {
     case 'unreact':
       return { method: 'DELETE', url: path`/reactions/${change.id}` };
     case 'save': {
-      const { note, relationIds, restore } = change;
-      const data = { note, relationIds, restore };
+      const { note, relationIds, fromEventId, restore } = change;
+      const data = { note, relationIds, fromEventId, restore };
       return { method: 'PUT', url: path`/favorites/${productId}`, data };
     }
     case 'unsave':

@@ -58,8 +58,18 @@ export const wishes = pgTable(
 
 export const favorites = pgTable(
   'favorites',
-  { ...userAndProduct, note: text(), savedPriceCents: integer().notNull() },
-  (favorite) => [primaryKey({ columns: [favorite.userId, favorite.productId] })],
+  {
+    ...userAndProduct,
+    note: text(),
+    savedPriceCents: integer().notNull(),
+    fromEventId: uuid().references(() => events.id, { onDelete: 'set null' }),
+  },
+  (favorite) => [
+    primaryKey({ columns: [favorite.userId, favorite.productId] }),
+    index()
+      .on(favorite.fromEventId)
+      .where(sql`${favorite.fromEventId} is not null`),
+  ],
 );
 
 export const favoritePeople = pgTable(

@@ -1,0 +1,3 @@
+ALTER TABLE "favorites" ADD COLUMN "from_event_id" uuid;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_from_event_id_events_id_fk" FOREIGN KEY ("from_event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "favorites_from_event_id_index" ON "favorites" USING btree ("from_event_id") WHERE "favorites"."from_event_id" is not null;
