@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { hold, labelOnTop, swipe, topCard } from './support/deck';
+import { hold, labelOnTop, swipe, topCard, wordsInSight } from './support/deck';
 import { expect, test, type Account } from './support/fixtures';
 import { button, expectAccessible, openTab } from './support/screen';
 
@@ -119,6 +119,30 @@ test('taps, drags and arrow keys each remove one card for one reaction', async (
   await page.keyboard.press('ArrowLeft');
 
   await expect.poll(() => kindsOf(me)).toEqual([...Array(5).fill('like'), 'pass', 'superlike']);
+});
+
+test('the card in sight is the top card, after drags, taps, an undo and a reload', async ({
+  page,
+  me: _me,
+}) => {
+  await page.goto('/app/');
+  const steps = [
+    () => swipe(page, 'right'),
+    () => swipe(page, 'up'),
+    () => button(page, 'Pass').click(),
+    () => swipe(page, 'left'),
+    () => button(page, 'Like').click(),
+    () => button(page, 'Undo').click(),
+    () => swipe(page, 'left'),
+    () => page.reload(),
+  ];
+  for (const step of steps) {
+    await step();
+    // Long enough for a card that should have left to spring back.
+    await page.waitForTimeout(800);
+    const [title] = (await labelOnTop(page)).split(', ');
+    await expect.poll(() => wordsInSight(page)).toContain(title);
+  }
 });
 
 test('a drag that begins as the last one ends takes the next card', async ({ page, me }) => {

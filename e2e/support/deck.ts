@@ -15,6 +15,19 @@ export async function hold(page: Page, right: number, down: number) {
   await page.mouse.move(x, y, { steps: 8 });
 }
 
+/** The words of the card that the eye sees in the middle of the stack, whatever the labels say. */
+export const wordsInSight = (page: Page) =>
+  topCard(page).evaluate((top) => {
+    const { left } = top.getBoundingClientRect();
+    const atRest = [...top.parentElement.querySelectorAll(':scope > [role=button]')].filter(
+      ({ firstElementChild: face }) =>
+        getComputedStyle(face).opacity === '1' &&
+        Math.abs(face.getBoundingClientRect().left - left) < 1,
+    );
+    const layerOf = (card: Element) => Number(getComputedStyle(card).zIndex);
+    return atRest.sort((one, other) => layerOf(other) - layerOf(one))[0]?.textContent;
+  });
+
 const directions = { left: [-160, 0], right: [160, 0], up: [0, -180] } as const;
 
 /** Drags the top card out of the deck, and gives the label that it had. */

@@ -1,6 +1,6 @@
 import type { Card } from '@gift-discovery/domain/api/deck';
 import type { ReactionKind } from '@gift-discovery/domain/vocabulary';
-import { memo, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 
@@ -63,15 +63,17 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps): ReactNo
 /** Moves the card when a button, a key or an undo has changed its standing. */
 function useStandingShown(productId: string, standing: Standing, pose: Pose): void {
   const { height } = useWindowDimensions();
-  const posedFor = useRef<string>(undefined);
-  const show = useEffectEvent(() => {
-    if (posedFor.current !== productId || standing === 'spare')
-      layFlat(pose, standing === 'in deck');
+  const shown = useRef<{ productId: string; standing: Standing }>(undefined);
+  // Not `useEffectEvent`, which in React 19.2 keeps the first render's values inside `memo`.
+  useLayoutEffect(() => {
+    const before = shown.current;
+    shown.current = { productId, standing };
+    const isAnotherCard = before?.productId !== productId;
+    if (!isAnotherCard && before.standing === standing) return;
+    if (isAnotherCard || standing === 'spare') layFlat(pose, standing === 'in deck');
     else if (standing === 'in deck') comeBack(pose);
     else flyOut(pose, standing, height);
-    posedFor.current = productId;
-  });
-  useLayoutEffect(() => show(), [productId, standing]);
+  }, [productId, standing, pose, height]);
 }
 
 const styles = StyleSheet.create({
