@@ -161,6 +161,13 @@ test('a drag that begins as the last one ends takes the next card', async ({ pag
   await expect.poll(() => kindsOf(me)).toEqual(['like', 'pass']);
 });
 
+test('a key pressed as a drag ends acts on the next card', async ({ page, me }) => {
+  await page.goto('/app/');
+  await hold(page, 160, 0);
+  await Promise.all([page.mouse.up(), page.keyboard.press('ArrowLeft')]);
+  await expect.poll(() => kindsOf(me)).toEqual(['like', 'pass']);
+});
+
 test('with no events, event mode prompts for one and then deals for it', async ({ page, me }) => {
   await page.goto('/app/');
   await button(page, 'Switch to “For an event”').click();

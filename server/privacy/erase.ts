@@ -10,13 +10,15 @@ import { recordErasure } from './ledger';
 
 /** All that a user made, and what others added to their lists. The rest goes by cascade. */
 export async function deleteRowsOf(db: Db, userId: string): Promise<void> {
-  for (const table of [events, relations, reactions, favorites, wishes]) {
+  for (const table of [events, relations, reactions, wishes]) {
     await db.delete(table).where(eq(table.userId, userId));
   }
   await db.delete(invites).where(eq(invites.ownerId, userId));
   for (const table of [suggestions, reservations]) {
     await db.delete(table).where(or(eq(table.userId, userId), eq(table.ownerId, userId)));
   }
+  // After suggestions: the order in which deleting a friend's event takes them.
+  await db.delete(favorites).where(eq(favorites.userId, userId));
   // A removal is the list owner's decision, which deleting one's data must not lift.
   await db.delete(members).where(and(eq(members.userId, userId), eq(members.removed, false)));
 }

@@ -24,7 +24,7 @@ export function FilterBar({ context, onOpenFilters }: FilterBarProps): ReactNode
   const format = useFormat();
   const { width, fontScale } = useWindow();
   const latest = useCompactToast();
-  const sharing = latest.toast !== null;
+  const sharing = latest.isShown;
 
   const { occasion, relationship } = context;
   const budget = format.budget(context.budget.minCents, context.budget.maxCents);

@@ -42,7 +42,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps): ReactNo
   return (
     <View
       testID={onTop ? 'top-card' : undefined}
-      accessible
+      accessible={onTop}
       role="button"
       tabIndex={onTop ? 0 : -1}
       aria-hidden={!onTop}

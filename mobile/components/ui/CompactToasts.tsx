@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { toast as sonner, Toaster } from 'sonner-native';
 
@@ -27,11 +27,15 @@ export function CompactToasts({
   latest: CompactToast;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const isShown = latest.toast !== null;
-  const onDismiss = useEffectEvent(latest.dismiss);
+  const { isShown } = latest;
   useEffect(() => {
     if (!isShown) return;
-    sonner.custom(<LatestToast />, { id: ID, toasterId: ID, duration: Infinity, onDismiss });
+    sonner.custom(<LatestToast />, {
+      id: ID,
+      toasterId: ID,
+      duration: Infinity,
+      dismissible: false,
+    });
     return () => void sonner.dismiss(ID);
   }, [isShown]);
 

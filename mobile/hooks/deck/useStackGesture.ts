@@ -4,6 +4,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { afterInput } from '@/services/afterInput';
 import { haptics } from '@/services/haptics';
 import { comeBack, flyOut, isInDeck, type Pose } from '@/utils/cardPose';
 import { commitment, leaningOf, reactionOf, type Drag, type Offset } from '@/utils/swipe';
@@ -44,10 +45,11 @@ export function useStackGesture(options: StackGestureOptions): ComposedGesture {
   const headStart = useSharedValue<Offset>({ x: 0, y: 0 });
   const lastMovedAt = useSharedValue(0);
 
-  /** None once the card has left, as by a button pressed during the drag. */
+  /** None once the card has left, as by a button or a new deal during the drag. */
   const poseOf = (card: CardInReach | undefined): Pose | undefined => {
     'worklet';
-    const pose = card && poses[card.place];
+    const place = inReach.get().find(({ productId }) => productId === card?.productId)?.place;
+    const pose = place === undefined ? undefined : poses[place];
     return pose && isInDeck(pose) ? pose : undefined;
   };
 
@@ -58,8 +60,7 @@ export function useStackGesture(options: StackGestureOptions): ComposedGesture {
     return { ...drag, translationX: drag.translationX + x, translationY: drag.translationY + y };
   };
 
-  // Where gestures and React share a thread, this lets the next touch in before the store's work.
-  const reportThrow: typeof onThrow = (card, kind) => void setTimeout(() => onThrow(card, kind));
+  const reportThrow: typeof onThrow = (card, kind) => afterInput(() => onThrow(card, kind));
 
   const pan = Gesture.Pan()
     .withTestId('drag')
