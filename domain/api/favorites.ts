@@ -7,7 +7,7 @@ export const favoriteInputSchema = z.object({
   note: noteSchema.optional(),
   relationIds: relationIdsSchema.optional(),
   /** The event whose deck showed it, which then learns from it for this user alone. */
-  fromEventId: idSchema.optional(),
+  fromEventId: idSchema.nullish(),
   restore: z
     .object({ createdAt: instantSchema, savedPriceCents: z.int32().min(0) })
     .optional()
@@ -19,6 +19,7 @@ export const favoriteSchema = z.object({
   product: productSchema,
   note: z.string().nullable(),
   relationIds: z.array(z.string()),
+  fromEventId: z.string().nullish(),
   savedPriceCents: z.int(),
   createdAt: z.string(),
 });

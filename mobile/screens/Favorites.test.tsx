@@ -13,7 +13,7 @@ const teapot = aFavorite(1, { title: 'Théière', priceCents: 3600 }, { savedPri
 const fern = aFavorite(
   2,
   { title: 'Fern', priceCents: 9000, occasions: ['housewarming'] },
-  { note: 'For the véranda', relationIds: [lea.id] },
+  { note: 'For the véranda', relationIds: [lea.id], fromEventId: leasBirthday.id },
 );
 const camera = aFavorite(3, { title: 'Camera', active: false });
 
@@ -80,7 +80,7 @@ test('chips filter by person, and the sheet by occasion and budget', async () =>
   expect(tiles().sort()).toEqual(['Camera', 'Fern']);
 });
 
-test('undoing Remove brings back the note, the people, the place and the saved price', async () => {
+test('undoing Remove brings back the note, the people, the event, the place and the price', async () => {
   const { store, services } = await open();
   await tap('Remove Fern');
   expect(tiles()).not.toContain('Fern');
@@ -89,6 +89,7 @@ test('undoing Remove brings back the note, the people, the place and the saved p
   expect(services.writes().at(-1).body).toEqual({
     note: fern.note,
     relationIds: [lea.id],
+    fromEventId: leasBirthday.id,
     restore: { createdAt: fern.createdAt, savedPriceCents: 9000 },
   });
 });

@@ -42,6 +42,13 @@ test('favorites come newest first, and a restored one takes its old place and pr
   expect(await user.productIds('/favorites')).toEqual([book, mug]);
 });
 
+test('a favorite tells the event it was saved on, so that it can be restored with it', async () => {
+  const { id: fromEventId } = await user.addEvent();
+  await save({ fromEventId });
+  expect(await save({ note: 'for the party' })).toMatchObject({ fromEventId });
+  expect(await user.list('/favorites')).toMatchObject([{ fromEventId }]);
+});
+
 test('lists keep a withdrawn product, and a favorite remembers its price', async () => {
   await save();
   await user.ok('PUT', `/wishlist/${mug}`);

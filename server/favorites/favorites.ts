@@ -30,10 +30,17 @@ export function listFavorites(
   caller: Caller,
   productId?: string,
 ): Promise<Outline<Favorite>[]> {
-  const { note, savedPriceCents, createdAt } = favorites;
+  const { note, fromEventId, savedPriceCents, createdAt } = favorites;
   const isWanted = productId === undefined ? undefined : eq(favorites.productId, productId);
   return db
-    .select({ productId: favorites.productId, note, relationIds, savedPriceCents, createdAt })
+    .select({
+      productId: favorites.productId,
+      note,
+      relationIds,
+      fromEventId,
+      savedPriceCents,
+      createdAt,
+    })
     .from(favorites)
     .innerJoin(products, eq(products.id, favorites.productId))
     .where(and(eq(favorites.userId, caller.id), isWanted, suitsAge(caller)))

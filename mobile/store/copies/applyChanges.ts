@@ -27,6 +27,7 @@ const favoriteAfter: Rule<Favorite> = (favorite, change) => {
   return (
     product && {
       product,
+      fromEventId: change.fromEventId,
       savedPriceCents: product.priceCents,
       createdAt: change.at,
       ...change.restore,

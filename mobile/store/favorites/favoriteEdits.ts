@@ -80,10 +80,11 @@ export const removeFavorites =
       enqueueWithUndo(
         favorites.map(({ product }) => ({ type: 'unsave', productId: product.id })),
         () =>
-          favorites.map(({ product, note, relationIds, createdAt, savedPriceCents }) =>
+          favorites.map(({ product, note, relationIds, fromEventId, createdAt, savedPriceCents }) =>
             saving(product, {
               note,
               relationIds: stillKnown(getState(), relationIds),
+              fromEventId,
               restore: { createdAt, savedPriceCents },
             }),
           ),
