@@ -39,7 +39,7 @@ export function dealer(db: Db, learner: Learner, rows: Rows): Deal {
       ? filtersForEvent(caller, query, event, history.relationship)
       : filtersForMe(caller, query);
 
-    const ranker = await learner.rankerAt(history.catalogRevision);
+    const ranker = await learner.soonestRankerAt(history.catalogRevision);
     const { cards, next } = await ranker.choosePage({
       answered: history.answered,
       evidence: history.evidence,

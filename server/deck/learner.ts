@@ -1,9 +1,10 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
 import { readRevision } from '../catalog/revision';
 import type { Context } from '../context';
 import { loadCrowd } from './crowd/load';
-import { loadIndex } from './index/load';
+import { loadContent, loadShelves } from './index/load';
 import { startRanker, type RemoteRanker } from './thread/start';
 
 const CHECK_EVERY_MS = 5000;
@@ -15,12 +16,21 @@ const SMALL_CATALOG = { size: 10_000, patienceMs: 3000 };
 export class Learner {
   private readonly thread = startRanker();
   private readonly timer = setInterval(() => void this.catchUp(), CHECK_EVERY_MS).unref();
+  private readonly progress = new EventEmitter();
+  private readonly largeCatalogShelved = once(this.progress, 'largeCatalogShelved');
   private catalog?: { size: number; revision: number };
   private learntAt = -Infinity;
   private reloading?: Promise<void>;
   private learning?: Promise<void>;
 
   constructor(private readonly context: Context) {}
+
+  /** As `rankerAt`, but does not wait for the words of a large catalog's first index. */
+  soonestRankerAt(revision: number): Promise<RemoteRanker> {
+    const whole = this.rankerAt(revision);
+    if (this.catalog) return whole;
+    return Promise.race([whole, this.largeCatalogShelved.then(() => this.thread.ranker)]);
+  }
 
   /** Waits for a first index. A large catalog's old one serves while the new one is built. */
   async rankerAt(revision: number): Promise<RemoteRanker> {
@@ -52,10 +62,14 @@ export class Learner {
   }
 
   private async loadUntilCurrent(): Promise<void> {
+    const { db } = this.context;
     for (;;) {
-      const revision = await readRevision(this.context.db);
+      const revision = await readRevision(db);
       if (revision === this.catalog?.revision) return;
-      this.catalog = { size: await loadIndex(this.context.db, this.thread.ranker), revision };
+      const size = await loadShelves(db, this.thread.ranker);
+      if (size > SMALL_CATALOG.size) this.progress.emit('largeCatalogShelved');
+      await loadContent(db, this.thread.ranker, size);
+      this.catalog = { size, revision };
     }
   }
 

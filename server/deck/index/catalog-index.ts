@@ -1,11 +1,11 @@
 import type { Pace } from '../pace';
-import { slotOf } from '../slots';
+import type { Slotted } from './batch';
 import type { Content } from './content';
 import { ContentBuilder, type Described } from './content-builder';
 import type { Filterable } from './filters';
 import { Shelves } from './shelves';
 
-export type Indexable = { id: string } & Filterable & Described;
+export type Indexable = Filterable & Described;
 
 /** The catalog as one server process holds it: enough to filter and rank, and nothing to show. */
 export interface CatalogIndex {
@@ -15,7 +15,10 @@ export interface CatalogIndex {
   content: Content;
 }
 
-/** Takes products in the order of their ids. Withdrawn ones too: a like on one still tells a taste. */
+/**
+ * Takes the products twice, in the order of their slots: first to shelve them, then to describe them.
+ * Withdrawn ones too, since a like on one still tells a taste.
+ */
 export class IndexBuilder {
   private readonly shelves: Shelves;
   private readonly content: ContentBuilder;
@@ -28,24 +31,37 @@ export class IndexBuilder {
     this.content = new ContentBuilder(size);
   }
 
-  add(products: Indexable[]): Promise<void> {
-    return this.pace(products.length, (position) => {
-      const product = products[position] as Indexable;
-      const slot = slotOf(product.id);
-      this.shelves.add(slot, product);
-      this.content.add(slot, product);
-    });
+  shelve(products: Slotted<Filterable>[]): Promise<void> {
+    return this.forEach(products, (product) => this.shelves.add(product.slot, product));
+  }
+
+  /** Gives an index that filters exactly, and knows no product's words. */
+  async finishShelves(): Promise<CatalogIndex> {
+    const { size, pace } = this;
+    const content = await new ContentBuilder(size).finish(pace);
+    return { size, shelves: this.shelves.finish(), content };
+  }
+
+  describe(products: Slotted<Described>[]): Promise<void> {
+    return this.forEach(products, (product) => this.content.add(product.slot, product));
   }
 
   async finish(): Promise<CatalogIndex> {
-    const content = await this.content.finish(this.pace);
-    return { size: this.size, shelves: this.shelves.finish(), content };
+    const { size, shelves, pace } = this;
+    return { size, shelves, content: await this.content.finish(pace) };
+  }
+
+  private forEach<Product>(products: Product[], add: (product: Product) => void): Promise<void> {
+    return this.pace(products.length, (position) => add(products[position] as Product));
   }
 }
 
-/** For a catalog that is at hand whole, with no gap in its ids. */
-export async function buildIndex(products: Indexable[], pace: Pace): Promise<CatalogIndex> {
+/** For a catalog that is at hand whole. A product's slot is its position. */
+export async function buildIndex(catalog: Indexable[], pace: Pace): Promise<CatalogIndex> {
+  const products = catalog.map((product, slot) => ({ ...product, slot }));
   const builder = new IndexBuilder(products.length, pace);
-  await builder.add(products);
+  await builder.shelve(products);
+  await builder.finishShelves();
+  await builder.describe(products);
   return builder.finish();
 }

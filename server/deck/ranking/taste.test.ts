@@ -4,7 +4,6 @@ import { expect, test } from 'vitest';
 import { learnCrowd } from '../crowd/crowd';
 import { buildIndex, type Indexable } from '../index/catalog-index';
 import { createPace } from '../pace';
-import { productIdOf } from '../slots';
 import { Taste, traitsOf } from './taste';
 
 const SIZE = 30;
@@ -17,9 +16,9 @@ test('a settled taste does not depend on the order of its answers, and a like li
     fc.array(fc.uniqueArray(slot), { maxLength: 20 }),
     fc.array(fc.tuple(slot, fc.constantFrom(0, 1, 1.5)), { maxLength: 20 }),
     async (catalog, baskets, answers) => {
-      const products = catalog.map(([title, priceCents], n) => {
+      const products = catalog.map(([title, priceCents]) => {
         const blank = { brand: '', category: '', active: false };
-        return { ...blank, id: productIdOf(n), title: title.join(' '), priceCents } as Indexable;
+        return { ...blank, title: title.join(' '), priceCents } as Indexable;
       });
       const knowledge = {
         index: await buildIndex(products, createPace()),

@@ -1,7 +1,9 @@
 import { choosePage, type Choice, type ChosenPage } from '../choose';
 import { emptyCrowd, learnCrowd, type Basket } from '../crowd/crowd';
-import { IndexBuilder, type CatalogIndex, type Indexable } from '../index/catalog-index';
-import type { Filters } from '../index/filters';
+import { productsIn, type Batch } from '../index/batch';
+import { IndexBuilder, type CatalogIndex } from '../index/catalog-index';
+import type { Described } from '../index/content-builder';
+import type { Filterable, Filters } from '../index/filters';
 import { createPace } from '../pace';
 import { similarTo } from '../similar';
 import type { Slot } from '../slots';
@@ -17,9 +19,18 @@ export class Ranker {
     this.builder = new IndexBuilder(size, this.pace);
   }
 
-  /** As JSON, since one string crosses between threads many times faster than its objects. */
-  async addToIndex(products: string): Promise<void> {
-    await this.builder?.add(JSON.parse(products) as Indexable[]);
+  async addToShelves(batch: Batch<Filterable>): Promise<void> {
+    await this.builder?.shelve(productsIn(batch));
+  }
+
+  /** Where there is no old index, the shelves alone answer until the new one is whole. */
+  async finishShelves(): Promise<void> {
+    const shelved = await this.builder?.finishShelves();
+    this.index ??= shelved;
+  }
+
+  async addToContent(batch: Batch<Described>): Promise<void> {
+    await this.builder?.describe(productsIn(batch));
   }
 
   async finishIndex(): Promise<void> {
