@@ -70,6 +70,19 @@ test('a second drag takes the next card before the first reaction is drawn', asy
   await waitFor(() => expect(server.reactions()).toEqual(['pass gift-1', 'like gift-2']));
 });
 
+test('pairs of drags find their cards on a device too busy to run its timers', async () => {
+  const { server } = await openDeck(6);
+  await screen.findByText('Gift 2', { includeHiddenElements: true });
+  const throwTwo = () => act(async () => [-200, -200].forEach((x) => throwCard(x)));
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  await throwTwo();
+  await throwTwo();
+  await act(async () => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  await onTop('Gift 5');
+  await waitFor(() => expect(server.reactions()).toHaveLength(4));
+});
+
 test('a drag that the device notices late counts from where the finger landed', async () => {
   const { server } = await openDeck(3);
   await drag(150, 0, 0.9);

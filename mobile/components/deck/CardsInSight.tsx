@@ -32,11 +32,12 @@ export function CardsInSight(props: CardsInSightProps): ReactNode {
   const inDeck = cards.filter((card) => standingOf(card) === 'in deck');
   const [top] = inDeck;
 
-  // A swipe keeps the cards' order, and the one that comes in underneath is hidden: both can wait.
-  const backToFront = useSettled(cards, 0)
-    .map(({ id }) => id)
-    .reverse();
-  const places = usePlaces(cards.filter((card) => card === top || backToFront.includes(card.id)));
+  // A swipe keeps the cards' order, and the one that comes in underneath is hidden: both can wait,
+  // unless swipes have outrun the waiting and would soon find no card to take.
+  const settled = useSettled(cards, 0);
+  const isOutrun = !settled.some(({ id }) => id === top?.id);
+  const backToFront = (isOutrun ? cards : settled).map(({ id }) => id).reverse();
+  const places = usePlaces(cards.filter(({ id }) => backToFront.includes(id)));
 
   useLayoutEffect(() => {
     const placed = inDeck.map((card) => ({ productId: card.id, place: places.indexOf(card) }));
