@@ -19,7 +19,7 @@ test('a large catalog is dealt, exactly filtered, while its words are still bein
   for (let added = 0; added < 10_000; added += 2000) await server.addProducts(2000);
   const user = await server.newUser();
 
-  const real = await vi.importActual<typeof import('./index/load')>('./index/load');
+  const real = await vi.importActual<{ loadContent: typeof loadContent }>('./index/load');
   const gate = new EventEmitter();
   const opened = once(gate, 'open');
   vi.mocked(loadContent).mockImplementationOnce(async (...args) => {
