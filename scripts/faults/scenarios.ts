@@ -1,24 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { freePort } from '../support/ports';
 import { startCluster } from '../support/postgres-cluster';
 import { announce } from '../support/run';
 import type { Defer } from '../support/scratch';
 import { runCommand, startServer } from '../support/server-process';
+import { waitUntil } from '../support/wait-until';
 import { Crowd, type Audit } from './crowd';
 import { startNginx } from './nginx';
 
 type Scenario = (folder: string, defer: Defer) => Promise<Audit>;
-
-const PATIENCE_MS = 90_000;
-
-async function waitUntil(what: string, holds: () => boolean | Promise<boolean>): Promise<void> {
-  const deadline = Date.now() + PATIENCE_MS;
-  while (!(await holds())) {
-    if (Date.now() > deadline) throw new Error(`Gave up waiting until ${what}.`);
-    await sleep(100);
-  }
-}
 
 function writesFlow(crowd: Crowd, writes: number): Promise<void> {
   const goal = crowd.acknowledged + writes;
