@@ -35,20 +35,25 @@ export class IndexBuilder {
     return this.forEach(products, (product) => this.shelves.add(product.slot, product));
   }
 
-  /** Gives an index that filters exactly, and knows no product's words. */
-  async finishShelves(): Promise<CatalogIndex> {
-    const { size, pace } = this;
-    const content = await new ContentBuilder(size).finish(pace);
-    return { size, shelves: this.shelves.finish(), content };
+  finishShelves(): void {
+    this.shelves.finish();
+  }
+
+  /** Once the shelves are finished: an index that filters exactly, and knows no product's words. */
+  withoutWords(): Promise<CatalogIndex> {
+    return this.indexWith(new ContentBuilder(this.size));
   }
 
   describe(products: Slotted<Described>[]): Promise<void> {
     return this.forEach(products, (product) => this.content.add(product.slot, product));
   }
 
-  async finish(): Promise<CatalogIndex> {
-    const { size, shelves, pace } = this;
-    return { size, shelves, content: await this.content.finish(pace) };
+  finish(): Promise<CatalogIndex> {
+    return this.indexWith(this.content);
+  }
+
+  private async indexWith(content: ContentBuilder): Promise<CatalogIndex> {
+    return { size: this.size, shelves: this.shelves, content: await content.finish(this.pace) };
   }
 
   private forEach<Product>(products: Product[], add: (product: Product) => void): Promise<void> {
@@ -61,7 +66,7 @@ export async function buildIndex(catalog: Indexable[], pace: Pace): Promise<Cata
   const products = catalog.map((product, slot) => ({ ...product, slot }));
   const builder = new IndexBuilder(products.length, pace);
   await builder.shelve(products);
-  await builder.finishShelves();
+  builder.finishShelves();
   await builder.describe(products);
   return builder.finish();
 }

@@ -42,9 +42,8 @@ export class Shelves {
   }
 
   /** Call once, after the last product: until then a band holds only its own. */
-  finish(): this {
+  finish(): void {
     this.upToBand.reduce((cheaper, band) => band.union(cheaper));
-    return this;
   }
 
   priceOf(slot: Slot): number {

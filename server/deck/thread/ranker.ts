@@ -25,8 +25,8 @@ export class Ranker {
 
   /** Where there is no old index, the shelves alone answer until the new one is whole. */
   async finishShelves(): Promise<void> {
-    const shelved = await this.builder?.finishShelves();
-    this.index ??= shelved;
+    this.builder?.finishShelves();
+    this.index ??= await this.builder?.withoutWords();
   }
 
   async addToContent(batch: Batch<Described>): Promise<void> {
